@@ -1,0 +1,83 @@
+export const ROLES = ['worker', 'coordinator'] as const;
+export type Role = (typeof ROLES)[number];
+
+export const SHIFT_STATUSES = [
+  'open',
+  'requested',
+  'assigned',
+  'in_progress',
+  'completed',
+  'cancelled',
+] as const;
+export type ShiftStatus = (typeof SHIFT_STATUSES)[number];
+
+export const CLOCK_KINDS = ['in', 'out'] as const;
+export type ClockKind = (typeof CLOCK_KINDS)[number];
+
+export const RECORD_FLAGS = [
+  'outside_radius',
+  'low_accuracy',
+  'no_location',
+  'mock_location',
+  'late_sync',
+  'manual_entry',
+  'shift_cancelled',
+  'shift_reassigned',
+] as const;
+export type RecordFlag = (typeof RECORD_FLAGS)[number];
+
+/** The statuses of a shift request and of a leave application. */
+export const APPLICATION_STATUSES = ['pending', 'approved', 'rejected', 'withdrawn'] as const;
+
+export const REPORT_STATUSES = ['draft', 'submitted'] as const;
+
+/** A timesheet that is sent back is stored as `draft` with a `reviewerComment`. */
+export const TIMESHEET_STATUSES = ['draft', 'submitted', 'approved'] as const;
+
+export const LEAVE_TYPES = ['annual', 'personal', 'unpaid', 'other'] as const;
+
+export const INCIDENT_CATEGORIES = [
+  'injury',
+  'behaviour',
+  'medication',
+  'property',
+  'abuse_or_neglect',
+  'other',
+] as const;
+export const INCIDENT_SEVERITIES = ['low', 'medium', 'high', 'critical'] as const;
+export const INCIDENT_STATUSES = ['submitted', 'under_review', 'closed'] as const;
+
+export const PHOTO_PARENT_TYPES = ['note', 'incident', 'client'] as const;
+
+export const ALERT_LINK_TYPES = [
+  'shift',
+  'leave',
+  'timesheet',
+  'incident',
+  'user',
+  'none',
+] as const;
+export type AlertLinkType = (typeof ALERT_LINK_TYPES)[number];
+
+export const ALERT_KINDS = [
+  'shift_assigned',
+  'shift_changed',
+  'shift_unassigned',
+  'shift_cancelled',
+  'shift_released',
+  'shift_available',
+  'shift_reminder',
+  'request_approved',
+  'request_rejected',
+  'leave_approved',
+  'leave_rejected',
+  'timesheet_sent_back',
+  'timesheet_reminder',
+  'record_flagged',
+  'clock_correction_requested',
+  'incident_reported',
+  'incident_deadline',
+  'credential_expiring',
+  'broadcast',
+] as const;
+export type AlertKind = (typeof ALERT_KINDS)[number];

@@ -1,0 +1,9 @@
+export interface UploadedFile {
+  name: string;
+  content: Buffer;
+}
+
+export interface FileContent {
+  fileName: string;
+  content: Buffer | AsyncIterable<Buffer | string>;
+}

@@ -1,0 +1,23 @@
+import { asc, desc, sql, type SQL } from 'drizzle-orm';
+import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
+import type { Cursor } from '../schemas/pagination.ts';
+
+interface Keyset {
+  /** Selects the rows after `cursor`; undefined on the first page. */
+  isAfter(cursor: Cursor | undefined): SQL | undefined;
+  orderBy: SQL[];
+}
+
+/** Keyset pagination on `(sortColumn, idColumn)`: an old page costs the same as the first. */
+export function defineKeyset(
+  sortColumn: SQLiteColumn,
+  idColumn: SQLiteColumn,
+  direction: 'asc' | 'desc',
+): Keyset {
+  const operator = sql.raw(direction === 'asc' ? '>' : '<');
+  return {
+    isAfter: (cursor) =>
+      cursor && sql`(${sortColumn}, ${idColumn}) ${operator} (${cursor.sortValue}, ${cursor.id})`,
+    orderBy: [sortColumn, idColumn].map(direction === 'asc' ? asc : desc),
+  };
+}

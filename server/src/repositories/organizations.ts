@@ -1,0 +1,13 @@
+import type { Database } from '../database/connection.ts';
+import { organizations, type OrganizationRow } from '../database/schema/organizations.ts';
+
+export function insertOrganization(
+  database: Database,
+  values: typeof organizations.$inferInsert,
+): OrganizationRow {
+  return database.insert(organizations).values(values).returning().get();
+}
+
+export function listOrganizations(database: Database): OrganizationRow[] {
+  return database.select().from(organizations).all();
+}

@@ -1,0 +1,39 @@
+import { and, eq, inArray } from 'drizzle-orm';
+import type { Database } from '../database/connection.ts';
+import { users, type UserRow } from '../database/schema/users.ts';
+import type { Role } from '../domain/enums.ts';
+import { normalizeSearchText } from '../domain/text.ts';
+
+export type NewUser = Omit<typeof users.$inferInsert, 'orgId' | 'searchName'>;
+
+export function insertUser(database: Database, orgId: string, user: NewUser): UserRow {
+  return database
+    .insert(users)
+    .values({ ...user, orgId, searchName: normalizeSearchText(user.name) })
+    .returning()
+    .get();
+}
+
+export function findUser(database: Database, orgId: string, userId: string): UserRow | undefined {
+  return database
+    .select()
+    .from(users)
+    .where(and(eq(users.orgId, orgId), eq(users.id, userId)))
+    .get();
+}
+
+export function listUsersById(database: Database, orgId: string, userIds: string[]): UserRow[] {
+  return database
+    .select()
+    .from(users)
+    .where(and(eq(users.orgId, orgId), inArray(users.id, userIds)))
+    .all();
+}
+
+export function listActiveUsers(database: Database, orgId: string, role: Role): UserRow[] {
+  return database
+    .select()
+    .from(users)
+    .where(and(eq(users.orgId, orgId), eq(users.role, role), eq(users.active, true)))
+    .all();
+}
