@@ -46,6 +46,22 @@ export const INCIDENT_CATEGORIES = [
 ] as const;
 export const INCIDENT_SEVERITIES = ['low', 'medium', 'high', 'critical'] as const;
 export const INCIDENT_STATUSES = ['submitted', 'under_review', 'closed'] as const;
+export const INCIDENT_ENTRY_KINDS = ['review_started', 'follow_up', 'closed'] as const;
+
+/** The kinds of incident that a provider must notify to the NDIS Commission. */
+export const REPORTABLE_CATEGORIES = [
+  'death',
+  'serious_injury',
+  'abuse_or_neglect',
+  'unlawful_contact_or_assault',
+  'sexual_misconduct',
+  'unauthorised_restrictive_practice',
+] as const;
+export type ReportableCategory = (typeof REPORTABLE_CATEGORIES)[number];
+
+/** `immediate` is due in 24 hours and `five_day` in 5 business days. */
+export const NOTIFICATION_KINDS = ['immediate', 'five_day'] as const;
+export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];
 
 export const PHOTO_PARENT_TYPES = ['note', 'incident', 'client'] as const;
 
