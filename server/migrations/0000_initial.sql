@@ -106,6 +106,36 @@ CREATE TABLE `idempotent_writes` (
 	FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE no action
 );
 --> statement-breakpoint
+CREATE TABLE `incident_entries` (
+	`id` text PRIMARY KEY NOT NULL,
+	`org_id` text NOT NULL,
+	`incident_id` text NOT NULL,
+	`author_id` text NOT NULL,
+	`kind` text NOT NULL,
+	`comment` text NOT NULL,
+	`created_at` text NOT NULL,
+	FOREIGN KEY (`org_id`) REFERENCES `organizations`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`incident_id`) REFERENCES `incidents`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`author_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE no action,
+	CONSTRAINT "incident_entries_kind_value" CHECK("incident_entries"."kind" in ('review_started', 'follow_up', 'closed'))
+);
+--> statement-breakpoint
+CREATE INDEX `incident_entries_incident` ON `incident_entries` (`incident_id`,`created_at`,`id`);--> statement-breakpoint
+CREATE TABLE `incident_notifications` (
+	`org_id` text NOT NULL,
+	`incident_id` text NOT NULL,
+	`kind` text NOT NULL,
+	`due_at` text NOT NULL,
+	`notified_at` text,
+	`reference` text,
+	`recorded_by_id` text,
+	PRIMARY KEY(`incident_id`, `kind`),
+	FOREIGN KEY (`org_id`) REFERENCES `organizations`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`incident_id`) REFERENCES `incidents`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`recorded_by_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE no action,
+	CONSTRAINT "incident_notifications_kind_value" CHECK("incident_notifications"."kind" in ('immediate', 'five_day'))
+);
+--> statement-breakpoint
 CREATE TABLE `incidents` (
 	`id` text PRIMARY KEY NOT NULL,
 	`org_id` text NOT NULL,
@@ -120,12 +150,17 @@ CREATE TABLE `incidents` (
 	`action_taken` text NOT NULL,
 	`witnesses` text DEFAULT '' NOT NULL,
 	`status` text NOT NULL,
+	`reportable_category` text,
+	`aware_at` text,
+	`caused_harm` integer DEFAULT false NOT NULL,
+	`next_notification_due_at` text,
 	`client_temp_id` text,
 	`created_at` text NOT NULL,
 	FOREIGN KEY (`org_id`) REFERENCES `organizations`(`id`) ON UPDATE no action ON DELETE no action,
 	FOREIGN KEY (`reporter_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE no action,
 	FOREIGN KEY (`client_id`) REFERENCES `clients`(`id`) ON UPDATE no action ON DELETE no action,
 	FOREIGN KEY (`shift_id`) REFERENCES `shifts`(`id`) ON UPDATE no action ON DELETE no action,
+	CONSTRAINT "incidents_reportable_awareness" CHECK(("incidents"."reportable_category" is null) = ("incidents"."aware_at" is null)),
 	CONSTRAINT "incidents_category_value" CHECK("incidents"."category" in ('injury', 'behaviour', 'medication', 'property', 'abuse_or_neglect', 'other')),
 	CONSTRAINT "incidents_severity_value" CHECK("incidents"."severity" in ('low', 'medium', 'high', 'critical')),
 	CONSTRAINT "incidents_status_value" CHECK("incidents"."status" in ('submitted', 'under_review', 'closed'))
@@ -135,6 +170,7 @@ CREATE INDEX `incidents_organization` ON `incidents` (`org_id`,`occurred_at`,`id
 CREATE INDEX `incidents_queue` ON `incidents` (`org_id`,`status`,`occurred_at`,`id`);--> statement-breakpoint
 CREATE INDEX `incidents_reporter` ON `incidents` (`reporter_id`,`occurred_at`,`id`);--> statement-breakpoint
 CREATE INDEX `incidents_client` ON `incidents` (`client_id`,`occurred_at`,`id`);--> statement-breakpoint
+CREATE INDEX `incidents_notification_due` ON `incidents` (`org_id`,`next_notification_due_at`,`id`) WHERE next_notification_due_at is not null;--> statement-breakpoint
 CREATE TABLE `leave_applications` (
 	`id` text PRIMARY KEY NOT NULL,
 	`org_id` text NOT NULL,
@@ -328,6 +364,38 @@ CREATE INDEX `shifts_client` ON `shifts` (`client_id`,`start`,`id`);--> statemen
 CREATE INDEX `shifts_status` ON `shifts` (`org_id`,`status`,`start`,`id`);--> statement-breakpoint
 CREATE INDEX `shifts_unfilled` ON `shifts` (`org_id`,`start`,`id`) WHERE status in ('open', 'requested');--> statement-breakpoint
 CREATE INDEX `shifts_clocked_in` ON `shifts` (`org_id`,`worker_id`) WHERE clock_in_at is not null and clock_out_at is null;--> statement-breakpoint
+CREATE TABLE `sso_attempts` (
+	`state_hash` text PRIMARY KEY NOT NULL,
+	`org_id` text NOT NULL,
+	`nonce` text NOT NULL,
+	`provider_code_verifier` text NOT NULL,
+	`app_code_challenge` text NOT NULL,
+	`redirect_uri` text NOT NULL,
+	`expires_at` text NOT NULL,
+	FOREIGN KEY (`org_id`) REFERENCES `organizations`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE TABLE `sso_codes` (
+	`code_hash` text PRIMARY KEY NOT NULL,
+	`user_id` text NOT NULL,
+	`issuer` text NOT NULL,
+	`subject` text NOT NULL,
+	`app_code_challenge` text NOT NULL,
+	`requires_email_code` integer NOT NULL,
+	`expires_at` text NOT NULL,
+	FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE TABLE `sso_connections` (
+	`org_id` text PRIMARY KEY NOT NULL,
+	`issuer` text NOT NULL,
+	`email_domain` text NOT NULL,
+	`client_id` text NOT NULL,
+	`client_secret` text NOT NULL,
+	FOREIGN KEY (`org_id`) REFERENCES `organizations`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `sso_connections_emailDomain_unique` ON `sso_connections` (`email_domain`);--> statement-breakpoint
 CREATE TABLE `timesheets` (
 	`id` text PRIMARY KEY NOT NULL,
 	`org_id` text NOT NULL,
