@@ -1,9 +1,18 @@
 import { sql } from 'drizzle-orm';
-import { check, index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import {
+  check,
+  index,
+  integer,
+  primaryKey,
+  sqliteTable,
+  text,
+  uniqueIndex,
+} from 'drizzle-orm/sqlite-core';
 import { SHIFT_STATUSES } from '../../domain/enums.ts';
 import { isOneOf } from '../columns.ts';
 import { clients } from './clients.ts';
 import { organizations } from './organizations.ts';
+import { shiftSeries } from './shift-series.ts';
 import { users } from './users.ts';
 
 export const shifts = sqliteTable(
@@ -25,7 +34,11 @@ export const shifts = sqliteTable(
     version: integer().notNull().default(1),
     sleepoverStart: text(),
     sleepoverEnd: text(),
-    seriesId: text(),
+    seriesId: text().references(() => shiftSeries.id),
+    /** The local date of the occurrence that this shift fills, whatever its times are now. */
+    seriesDate: text(),
+    /** Set by an edit of this shift alone, after which changes to its series skip it. */
+    isDetached: integer({ mode: 'boolean' }).notNull().default(false),
     /** The `deviceAt` of the first clock event of each kind by the shift's worker. */
     clockInAt: text(),
     clockOutAt: text(),
@@ -45,6 +58,9 @@ export const shifts = sqliteTable(
     index('shifts_clocked_in')
       .on(table.orgId, table.workerId)
       .where(sql`clock_in_at is not null and clock_out_at is null`),
+    uniqueIndex('shifts_series_occurrence')
+      .on(table.seriesId, table.seriesDate)
+      .where(sql`series_id is not null`),
     check('shifts_status_value', isOneOf(table.status, SHIFT_STATUSES)),
     check('shifts_times', sql`${table.end} > ${table.start}`),
     check(
