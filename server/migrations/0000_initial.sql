@@ -32,6 +32,20 @@ CREATE TABLE `audit_events` (
 );
 --> statement-breakpoint
 CREATE INDEX `audit_events_entity` ON `audit_events` (`entity_id`);--> statement-breakpoint
+CREATE TABLE `unavailable_periods` (
+	`org_id` text NOT NULL,
+	`worker_id` text NOT NULL,
+	`weekday` integer NOT NULL,
+	`start_time` text NOT NULL,
+	`end_time` text NOT NULL,
+	PRIMARY KEY(`worker_id`, `weekday`, `start_time`),
+	FOREIGN KEY (`org_id`) REFERENCES `organizations`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`worker_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE no action,
+	CONSTRAINT "unavailable_periods_weekday" CHECK("unavailable_periods"."weekday" between 1 and 7),
+	CONSTRAINT "unavailable_periods_times" CHECK("unavailable_periods"."end_time" > "unavailable_periods"."start_time")
+);
+--> statement-breakpoint
+CREATE INDEX `unavailable_periods_organization` ON `unavailable_periods` (`org_id`);--> statement-breakpoint
 CREATE TABLE `assignments` (
 	`org_id` text NOT NULL,
 	`worker_id` text NOT NULL,
@@ -95,6 +109,20 @@ CREATE TABLE `clock_events` (
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `clock_events_shift` ON `clock_events` (`shift_id`,`worker_id`,`kind`,`recorded_by_id`);--> statement-breakpoint
+CREATE TABLE `credentials` (
+	`org_id` text NOT NULL,
+	`worker_id` text NOT NULL,
+	`type` text NOT NULL,
+	`number` text NOT NULL,
+	`expiry_date` text NOT NULL,
+	`alerted_stage` text,
+	PRIMARY KEY(`worker_id`, `type`),
+	FOREIGN KEY (`org_id`) REFERENCES `organizations`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`worker_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE no action,
+	CONSTRAINT "credentials_type_value" CHECK("credentials"."type" in ('worker_screening', 'first_aid', 'cpr', 'working_with_children', 'driver_licence'))
+);
+--> statement-breakpoint
+CREATE INDEX `credentials_expiry` ON `credentials` (`org_id`,`expiry_date`);--> statement-breakpoint
 CREATE TABLE `idempotent_writes` (
 	`org_id` text NOT NULL,
 	`user_id` text NOT NULL,
@@ -319,6 +347,32 @@ CREATE UNIQUE INDEX `shift_requests_pending` ON `shift_requests` (`shift_id`,`wo
 CREATE INDEX `shift_requests_shift` ON `shift_requests` (`shift_id`);--> statement-breakpoint
 CREATE INDEX `shift_requests_queue` ON `shift_requests` (`org_id`,`status`,`created_at`,`id`);--> statement-breakpoint
 CREATE INDEX `shift_requests_worker` ON `shift_requests` (`worker_id`,`status`,`created_at`,`id`);--> statement-breakpoint
+CREATE TABLE `shift_series` (
+	`id` text PRIMARY KEY NOT NULL,
+	`org_id` text NOT NULL,
+	`client_id` text NOT NULL,
+	`worker_id` text,
+	`start_date` text NOT NULL,
+	`end_date` text,
+	`start_time` text NOT NULL,
+	`end_time` text NOT NULL,
+	`sleepover_start_time` text,
+	`sleepover_end_time` text,
+	`weekdays` text NOT NULL,
+	`interval_weeks` integer NOT NULL,
+	`tasks` text DEFAULT '[]' NOT NULL,
+	`notes` text DEFAULT '' NOT NULL,
+	`generated_through_date` text NOT NULL,
+	`version` integer DEFAULT 1 NOT NULL,
+	`created_at` text NOT NULL,
+	FOREIGN KEY (`org_id`) REFERENCES `organizations`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`client_id`) REFERENCES `clients`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`worker_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `shift_series_generation` ON `shift_series` (`org_id`,`generated_through_date`);--> statement-breakpoint
+CREATE INDEX `shift_series_worker` ON `shift_series` (`org_id`,`worker_id`);--> statement-breakpoint
+CREATE INDEX `shift_series_client` ON `shift_series` (`org_id`,`client_id`);--> statement-breakpoint
 CREATE TABLE `former_shift_workers` (
 	`org_id` text NOT NULL,
 	`shift_id` text NOT NULL,
@@ -343,6 +397,8 @@ CREATE TABLE `shifts` (
 	`sleepover_start` text,
 	`sleepover_end` text,
 	`series_id` text,
+	`series_date` text,
+	`is_detached` integer DEFAULT false NOT NULL,
 	`clock_in_at` text,
 	`clock_out_at` text,
 	`cancelled_at` text,
@@ -352,6 +408,7 @@ CREATE TABLE `shifts` (
 	FOREIGN KEY (`org_id`) REFERENCES `organizations`(`id`) ON UPDATE no action ON DELETE no action,
 	FOREIGN KEY (`client_id`) REFERENCES `clients`(`id`) ON UPDATE no action ON DELETE no action,
 	FOREIGN KEY (`worker_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`series_id`) REFERENCES `shift_series`(`id`) ON UPDATE no action ON DELETE no action,
 	FOREIGN KEY (`cancelled_by_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE no action,
 	CONSTRAINT "shifts_status_value" CHECK("shifts"."status" in ('open', 'requested', 'assigned', 'in_progress', 'completed', 'cancelled')),
 	CONSTRAINT "shifts_times" CHECK("shifts"."end" > "shifts"."start"),
@@ -364,6 +421,7 @@ CREATE INDEX `shifts_client` ON `shifts` (`client_id`,`start`,`id`);--> statemen
 CREATE INDEX `shifts_status` ON `shifts` (`org_id`,`status`,`start`,`id`);--> statement-breakpoint
 CREATE INDEX `shifts_unfilled` ON `shifts` (`org_id`,`start`,`id`) WHERE status in ('open', 'requested');--> statement-breakpoint
 CREATE INDEX `shifts_clocked_in` ON `shifts` (`org_id`,`worker_id`) WHERE clock_in_at is not null and clock_out_at is null;--> statement-breakpoint
+CREATE UNIQUE INDEX `shifts_series_occurrence` ON `shifts` (`series_id`,`series_date`) WHERE series_id is not null;--> statement-breakpoint
 CREATE TABLE `sso_attempts` (
 	`state_hash` text PRIMARY KEY NOT NULL,
 	`org_id` text NOT NULL,
