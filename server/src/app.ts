@@ -10,6 +10,9 @@ import { createAuthRateLimit } from './http/rate-limit.ts';
 import { createRequestLog } from './http/request-log.ts';
 import { routes } from './routes/index.ts';
 
+/** The response headers that a browser on another origin may read. */
+export const EXPOSED_HEADERS = [API_RESPONSE_HEADER, 'Content-Disposition', 'Retry-After'];
+
 export function createApp(context: AppContext): Express {
   const { config, logger } = context;
   const app = express();
@@ -20,8 +23,7 @@ export function createApp(context: AppContext): Express {
   app.use(createRequestLog(logger));
   app.use(helmet());
   if (config.corsOrigins.length > 0) {
-    const exposedHeaders = [API_RESPONSE_HEADER, 'Content-Disposition', 'Retry-After'];
-    app.use(cors({ origin: config.corsOrigins, exposedHeaders, maxAge: 600 }));
+    app.use(cors({ origin: config.corsOrigins, exposedHeaders: EXPOSED_HEADERS, maxAge: 600 }));
   }
   app.use((_request, response, next) => {
     response.setHeader('Cache-Control', 'no-store');

@@ -1,0 +1,65 @@
+import { once } from 'node:events';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import express from 'express';
+import { createLogger } from '../../server/src/adapters/logger.ts';
+import { createSmtpMailer } from '../../server/src/adapters/mailer.ts';
+import { createDiskPhotoStorage } from '../../server/src/adapters/photo-storage.ts';
+import { createApp } from '../../server/src/app.ts';
+import { parseConfig } from '../../server/src/config.ts';
+import { openDatabase } from '../../server/src/database/connection.ts';
+import { startJobs } from '../../server/src/jobs/scheduler.ts';
+import { createAdjustableClock } from './adjustable-clock.ts';
+import { allowAnyOrigin } from './allow-any-origin.ts';
+import { seedDatabase } from './demo/seed-database.ts';
+import { createDevRouter } from './dev-routes.ts';
+import { startSmtpReceiver } from './smtp-receiver.ts';
+
+// The listeners stay installed, because a terminal and a parent process may each send a signal.
+const shutdownSignal = new Promise((resolve) => {
+  process.on('SIGINT', resolve).on('SIGTERM', resolve);
+});
+
+const dataDirectory = mkdtempSync(path.join(tmpdir(), 'alongside-dev-'));
+process.on('exit', () => rmSync(dataDirectory, { recursive: true, force: true }));
+
+const smtpReceiver = await startSmtpReceiver();
+const config = parseConfig({
+  HOST: process.env.HOST,
+  PORT: process.env.PORT,
+  LOG_LEVEL: process.env.LOG_LEVEL ?? 'warn',
+  DATA_DIRECTORY: dataDirectory,
+  SMTP_URL: smtpReceiver.url,
+  MAIL_FROM: 'Alongside <roster@example.org>',
+  PUBLIC_URL: 'http://127.0.0.1',
+});
+const context = {
+  config,
+  clock: createAdjustableClock(),
+  database: openDatabase(':memory:'),
+  logger: createLogger(config.logLevel),
+  mailer: createSmtpMailer(config),
+  photoStorage: createDiskPhotoStorage(path.join(dataDirectory, 'photos')),
+};
+if (process.env.DEMO_DATA !== 'off') await seedDatabase(context);
+
+const app = express()
+  .use(allowAnyOrigin)
+  .use('/dev', createDevRouter(context, smtpReceiver))
+  .use(createApp(context));
+const httpServer = createServer(app).listen(config.port, config.host);
+await once(httpServer, 'listening');
+const { port } = httpServer.address() as AddressInfo;
+config.publicUrl = `http://127.0.0.1:${port}`;
+const stopJobs = startJobs(context);
+console.log(`API listening on http://${config.host}:${port}`);
+
+await shutdownSignal;
+httpServer.close();
+httpServer.closeAllConnections();
+await stopJobs();
+await smtpReceiver.stop();
+context.database.$client.close();
