@@ -1,6 +1,13 @@
+import { alertExpiringCredentials } from '../services/credential-alerts.ts';
 import { deleteExpiredSignInData } from '../services/sign-in.ts';
-import type { Job } from './job.ts';
+import { runForEachOrganization, type Job } from './job.ts';
 
 export const jobs: Job[] = [
   { name: 'delete-expired-sign-in-data', schedule: '17 * * * *', run: deleteExpiredSignInData },
+  {
+    name: 'alert-expiring-credentials',
+    // Hourly, because the local date changes at a different hour in each time zone.
+    schedule: '7 * * * *',
+    run: (context) => runForEachOrganization(context, alertExpiringCredentials),
+  },
 ];

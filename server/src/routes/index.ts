@@ -1,6 +1,8 @@
 import type { Route } from '../http/route.ts';
 import { authRoutes } from './auth.ts';
 import { clockEventRoutes } from './clock-events.ts';
+import { credentialRoutes } from './credentials.ts';
+import { availabilityRoutes } from './availability.ts';
 import { healthRoutes } from './health.ts';
 import { noteRoutes } from './notes.ts';
 import { rosterRoutes } from './roster.ts';
@@ -10,6 +12,8 @@ export const routes: Route[] = [
   ...rosterRoutes,
   ...clockEventRoutes,
   ...noteRoutes,
+  ...credentialRoutes,
+  ...availabilityRoutes,
   ...authRoutes,
   ...healthRoutes,
 ];

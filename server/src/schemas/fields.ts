@@ -80,3 +80,6 @@ export const errorSchema = z
     fieldErrors: z.record(z.string(), z.string()).optional(),
   })
   .meta({ id: 'ErrorBody' });
+
+/** Monday is 1 and Sunday is 7. */
+export const weekdaySchema = z.number().int().min(1).max(7);
