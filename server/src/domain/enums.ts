@@ -97,3 +97,7 @@ export const ALERT_KINDS = [
   'broadcast',
 ] as const;
 export type AlertKind = (typeof ALERT_KINDS)[number];
+
+/** Why a payroll export lists a timesheet whose period has already been exported. */
+export const PAYROLL_MARKS = ['late', 'changed'] as const;
+export type PayrollMark = (typeof PAYROLL_MARKS)[number];

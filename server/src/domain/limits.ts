@@ -16,3 +16,4 @@ export const MAX_RANGE_DAYS = 62;
 
 export const MAX_IMPORT_BYTES = 5 * 1024 * 1024;
 export const MAX_IMPORT_ROWS = 10_000;
+export const MAX_PAY_PERIOD_DAYS = 366;
