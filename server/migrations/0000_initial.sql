@@ -253,6 +253,40 @@ CREATE TABLE `organizations` (
 	CONSTRAINT "organizations_clock_radius" CHECK("organizations"."clock_radius_m" > 0)
 );
 --> statement-breakpoint
+CREATE TABLE `exported_timesheets` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`org_id` text NOT NULL,
+	`export_id` text NOT NULL,
+	`timesheet_id` text NOT NULL,
+	`pay_values` text NOT NULL,
+	`hours` real NOT NULL,
+	`km` real NOT NULL,
+	`mark` text,
+	`previous_hours` real,
+	`previous_km` real,
+	FOREIGN KEY (`org_id`) REFERENCES `organizations`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`export_id`) REFERENCES `payroll_exports`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`timesheet_id`) REFERENCES `timesheets`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `exported_timesheets_timesheet` ON `exported_timesheets` (`timesheet_id`);--> statement-breakpoint
+CREATE INDEX `exported_timesheets_marked` ON `exported_timesheets` (`export_id`) WHERE mark is not null;--> statement-breakpoint
+CREATE TABLE `payroll_exports` (
+	`id` text PRIMARY KEY NOT NULL,
+	`org_id` text NOT NULL,
+	`exported_by_id` text NOT NULL,
+	`from_date` text NOT NULL,
+	`to_date` text NOT NULL,
+	`timesheet_count` integer DEFAULT 0 NOT NULL,
+	`hours` real DEFAULT 0 NOT NULL,
+	`km` real DEFAULT 0 NOT NULL,
+	`created_at` text NOT NULL,
+	`completed_at` text,
+	FOREIGN KEY (`org_id`) REFERENCES `organizations`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`exported_by_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `payroll_exports_organization` ON `payroll_exports` (`org_id`,`created_at`,`id`);--> statement-breakpoint
 CREATE TABLE `photos` (
 	`id` text PRIMARY KEY NOT NULL,
 	`org_id` text NOT NULL,
