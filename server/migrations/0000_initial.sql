@@ -84,6 +84,17 @@ CREATE TABLE `clients` (
 );
 --> statement-breakpoint
 CREATE INDEX `clients_name` ON `clients` (`org_id`,`search_name`,`id`);--> statement-breakpoint
+CREATE TABLE `clock_correction_requests` (
+	`org_id` text NOT NULL,
+	`shift_id` text NOT NULL,
+	`worker_id` text NOT NULL,
+	`created_at` text NOT NULL,
+	PRIMARY KEY(`shift_id`, `worker_id`),
+	FOREIGN KEY (`org_id`) REFERENCES `organizations`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`shift_id`) REFERENCES `shifts`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`worker_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
 CREATE TABLE `clock_events` (
 	`id` text PRIMARY KEY NOT NULL,
 	`org_id` text NOT NULL,
@@ -340,6 +351,7 @@ CREATE TABLE `reports` (
 --> statement-breakpoint
 CREATE UNIQUE INDEX `reports_shiftId_unique` ON `reports` (`shift_id`);--> statement-breakpoint
 CREATE INDEX `reports_client` ON `reports` (`client_id`,`submitted_at`,`id`);--> statement-breakpoint
+CREATE INDEX `reports_handover` ON `reports` (`client_id`,`submitted_at`,`id`) WHERE submitted_at is not null and handover <> '';--> statement-breakpoint
 CREATE TABLE `sessions` (
 	`token_hash` text PRIMARY KEY NOT NULL,
 	`user_id` text NOT NULL,
@@ -435,6 +447,7 @@ CREATE TABLE `shifts` (
 	`is_detached` integer DEFAULT false NOT NULL,
 	`clock_in_at` text,
 	`clock_out_at` text,
+	`timesheet_submitted_at` text,
 	`cancelled_at` text,
 	`cancelled_by_id` text,
 	`cancel_reason` text,
@@ -456,6 +469,7 @@ CREATE INDEX `shifts_status` ON `shifts` (`org_id`,`status`,`start`,`id`);--> st
 CREATE INDEX `shifts_unfilled` ON `shifts` (`org_id`,`start`,`id`) WHERE status in ('open', 'requested');--> statement-breakpoint
 CREATE INDEX `shifts_clocked_in` ON `shifts` (`org_id`,`worker_id`) WHERE clock_in_at is not null and clock_out_at is null;--> statement-breakpoint
 CREATE UNIQUE INDEX `shifts_series_occurrence` ON `shifts` (`series_id`,`series_date`) WHERE series_id is not null;--> statement-breakpoint
+CREATE INDEX `shifts_timesheet_due` ON `shifts` (`org_id`,`worker_id`,`start`,`id`) WHERE clock_out_at is not null and timesheet_submitted_at is null;--> statement-breakpoint
 CREATE TABLE `sso_attempts` (
 	`state_hash` text PRIMARY KEY NOT NULL,
 	`org_id` text NOT NULL,
@@ -493,6 +507,7 @@ CREATE TABLE `timesheets` (
 	`org_id` text NOT NULL,
 	`shift_id` text NOT NULL,
 	`worker_id` text NOT NULL,
+	`shift_start` text NOT NULL,
 	`start` text NOT NULL,
 	`end` text NOT NULL,
 	`break_min` integer NOT NULL,
@@ -518,8 +533,8 @@ CREATE TABLE `timesheets` (
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `timesheets_shiftId_unique` ON `timesheets` (`shift_id`);--> statement-breakpoint
-CREATE INDEX `timesheets_queue` ON `timesheets` (`org_id`,`status`,`start`,`id`);--> statement-breakpoint
-CREATE INDEX `timesheets_worker` ON `timesheets` (`worker_id`,`status`,`start`,`id`);--> statement-breakpoint
+CREATE INDEX `timesheets_queue` ON `timesheets` (`org_id`,`status`,`shift_start`,`id`);--> statement-breakpoint
+CREATE INDEX `timesheets_worker` ON `timesheets` (`org_id`,`worker_id`,`status`,`shift_start`,`shift_id`);--> statement-breakpoint
 CREATE INDEX `timesheets_reviewed` ON `timesheets` (`org_id`,`reviewed_at`,`id`);--> statement-breakpoint
 CREATE TABLE `users` (
 	`id` text PRIMARY KEY NOT NULL,
