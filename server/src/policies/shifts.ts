@@ -20,6 +20,16 @@ export function requireVisibleShift(
   return listing;
 }
 
+/** Loads a shift of which the caller is the current worker. */
+export function requireOwnShift(
+  { database, organization, caller }: RequestContext,
+  shiftId: string,
+): ShiftRow {
+  const shift = requireRecord(findShift(database, organization.id, shiftId));
+  if (shift.workerId !== caller.id) throw new NotPermittedError();
+  return shift;
+}
+
 /** Loads a shift that the caller holds or once held, so that a record queued offline is kept. */
 export function requireHeldShift(
   { database, organization, caller }: RequestContext,

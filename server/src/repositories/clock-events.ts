@@ -1,8 +1,9 @@
-import { and, eq, getTableColumns, sql } from 'drizzle-orm';
+import { getTableColumns } from 'drizzle-orm';
 import type { Database } from '../database/connection.ts';
 import { createRowPlaceholders, definePreparedQuery } from '../database/prepared-query.ts';
 import { clockEvents } from '../database/schema/clock-events.ts';
 import type { ClockEvent } from '../schemas/clock-events.ts';
+import { matchIds } from './conditions.ts';
 
 const { orgId: orgIdColumn, ...clockEventColumns } = getTableColumns(clockEvents);
 
@@ -10,12 +11,7 @@ const getListQuery = definePreparedQuery((database) =>
   database
     .select(clockEventColumns)
     .from(clockEvents)
-    .where(
-      and(
-        eq(orgIdColumn, sql.placeholder('orgId')),
-        eq(clockEvents.shiftId, sql.placeholder('shiftId')),
-      ),
-    )
+    .where(matchIds(orgIdColumn, clockEvents.shiftId))
     .orderBy(clockEvents.deviceAt, clockEvents.id)
     .prepare(),
 );
@@ -24,8 +20,16 @@ const getInsertQuery = definePreparedQuery((database) =>
   database.insert(clockEvents).values(createRowPlaceholders(clockEvents)).prepare(),
 );
 
+export function listClockEventsByShiftId(
+  database: Database,
+  orgId: string,
+  shiftIds: string[],
+): ClockEvent[] {
+  return getListQuery(database).all({ orgId, ids: JSON.stringify(shiftIds) });
+}
+
 export function listClockEvents(database: Database, orgId: string, shiftId: string): ClockEvent[] {
-  return getListQuery(database).all({ orgId, shiftId });
+  return listClockEventsByShiftId(database, orgId, [shiftId]);
 }
 
 export function insertClockEvent(database: Database, orgId: string, event: ClockEvent): void {

@@ -3,9 +3,13 @@ import { authRoutes } from './auth.ts';
 import { clockEventRoutes } from './clock-events.ts';
 import { credentialRoutes } from './credentials.ts';
 import { availabilityRoutes } from './availability.ts';
+import { dashboardRoutes } from './dashboard.ts';
 import { healthRoutes } from './health.ts';
 import { noteRoutes } from './notes.ts';
+import { reportRoutes } from './reports.ts';
 import { rosterRoutes } from './roster.ts';
+import { shiftDetailRoutes } from './shift-detail.ts';
+import { timesheetRoutes } from './timesheets.ts';
 
 // Express matches in order: a literal path such as /shifts/past precedes /shifts/:id.
 export const routes: Route[] = [
@@ -14,6 +18,10 @@ export const routes: Route[] = [
   ...noteRoutes,
   ...credentialRoutes,
   ...availabilityRoutes,
+  ...dashboardRoutes,
+  ...reportRoutes,
+  ...timesheetRoutes,
+  ...shiftDetailRoutes,
   ...authRoutes,
   ...healthRoutes,
 ];

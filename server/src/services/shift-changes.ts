@@ -1,6 +1,7 @@
 import type { OrganizationContext } from '../context.ts';
 import type { ShiftRow } from '../database/schema/shifts.ts';
 import { insertFormerWorker, updateShift, type ShiftChanges } from '../repositories/shifts.ts';
+import { updateShiftTimesheet } from '../repositories/timesheets.ts';
 import { diffValues, recordAuditEvent, type AuditEntry } from './audit.ts';
 
 /**
@@ -21,6 +22,9 @@ export function applyShiftChanges(
   updateShift(database, organization.id, shift.id, { ...newValues, version });
   if (oldValues.workerId)
     insertFormerWorker(database, organization.id, shift.id, oldValues.workerId);
+  if (newValues.start && shift.clockInAt) {
+    updateShiftTimesheet(database, organization.id, shift.id, { shiftStart: newValues.start });
+  }
   recordAuditEvent(context, { action, entityId: shift.id, oldValues, newValues, reason });
   return { ...shift, ...newValues, version };
 }

@@ -41,6 +41,9 @@ export const reports = sqliteTable(
   },
   (table) => [
     index('reports_client').on(table.clientId, table.submittedAt, table.id),
+    index('reports_handover')
+      .on(table.clientId, table.submittedAt, table.id)
+      .where(sql`submitted_at is not null and handover <> ''`),
     check('reports_status_value', isOneOf(table.status, REPORT_STATUSES)),
     check('reports_mood', sql`${table.mood} between 1 and 5`),
   ],

@@ -42,6 +42,8 @@ export const shifts = sqliteTable(
     /** The `deviceAt` of the first clock event of each kind by the shift's worker. */
     clockInAt: text(),
     clockOutAt: text(),
+    /** A copy from the timesheet, null again once it is sent back. It limits `shifts_timesheet_due`. */
+    timesheetSubmittedAt: text(),
     cancelledAt: text(),
     cancelledById: text().references(() => users.id),
     cancelReason: text(),
@@ -61,6 +63,9 @@ export const shifts = sqliteTable(
     uniqueIndex('shifts_series_occurrence')
       .on(table.seriesId, table.seriesDate)
       .where(sql`series_id is not null`),
+    index('shifts_timesheet_due')
+      .on(table.orgId, table.workerId, table.start, table.id)
+      .where(sql`clock_out_at is not null and timesheet_submitted_at is null`),
     check('shifts_status_value', isOneOf(table.status, SHIFT_STATUSES)),
     check('shifts_times', sql`${table.end} > ${table.start}`),
     check(

@@ -20,6 +20,8 @@ export const timesheets = sqliteTable(
     workerId: text()
       .notNull()
       .references(() => users.id),
+    /** A copy of the shift's `start`, which decides the pay period. `applyShiftChanges` maintains it. */
+    shiftStart: text().notNull(),
     start: text().notNull(),
     end: text().notNull(),
     breakMin: integer().notNull(),
@@ -38,8 +40,14 @@ export const timesheets = sqliteTable(
     updatedAt: text().notNull(),
   },
   (table) => [
-    index('timesheets_queue').on(table.orgId, table.status, table.start, table.id),
-    index('timesheets_worker').on(table.workerId, table.status, table.start, table.id),
+    index('timesheets_queue').on(table.orgId, table.status, table.shiftStart, table.id),
+    index('timesheets_worker').on(
+      table.orgId,
+      table.workerId,
+      table.status,
+      table.shiftStart,
+      table.shiftId,
+    ),
     index('timesheets_reviewed').on(table.orgId, table.reviewedAt, table.id),
     check('timesheets_status_value', isOneOf(table.status, TIMESHEET_STATUSES)),
     check('timesheets_times', sql`${table.end} > ${table.start}`),
