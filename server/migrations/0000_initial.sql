@@ -207,7 +207,8 @@ CREATE TABLE `incidents` (
 --> statement-breakpoint
 CREATE INDEX `incidents_organization` ON `incidents` (`org_id`,`occurred_at`,`id`);--> statement-breakpoint
 CREATE INDEX `incidents_queue` ON `incidents` (`org_id`,`status`,`occurred_at`,`id`);--> statement-breakpoint
-CREATE INDEX `incidents_reporter` ON `incidents` (`reporter_id`,`occurred_at`,`id`);--> statement-breakpoint
+CREATE INDEX `incidents_open` ON `incidents` (`org_id`,`occurred_at`,`id`) WHERE status <> 'closed';--> statement-breakpoint
+CREATE INDEX `incidents_reporter` ON `incidents` (`org_id`,`reporter_id`,`occurred_at`,`id`);--> statement-breakpoint
 CREATE INDEX `incidents_client` ON `incidents` (`client_id`,`occurred_at`,`id`);--> statement-breakpoint
 CREATE INDEX `incidents_notification_due` ON `incidents` (`org_id`,`next_notification_due_at`,`id`) WHERE next_notification_due_at is not null;--> statement-breakpoint
 CREATE TABLE `leave_applications` (
@@ -317,6 +318,7 @@ CREATE TABLE `queued_emails` (
 	`recipient` text NOT NULL,
 	`subject` text NOT NULL,
 	`body` text NOT NULL,
+	`is_urgent` integer DEFAULT false NOT NULL,
 	`attempt_count` integer DEFAULT 0 NOT NULL,
 	`next_attempt_at` text NOT NULL,
 	`created_at` text NOT NULL,
