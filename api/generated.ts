@@ -1,0 +1,547 @@
+import { baseApi as api } from './http/base-api';
+const injectedRtkApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    listShifts: build.query<ListShiftsApiResponse, ListShiftsApiArg>({
+      query: (queryArg) => ({
+        url: `/shifts`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+          from: queryArg['from'],
+          to: queryArg.to,
+          scope: queryArg.scope,
+          workerId: queryArg.workerId,
+          clientId: queryArg.clientId,
+          status: queryArg.status,
+        },
+      }),
+    }),
+    recordClockEvent: build.mutation<RecordClockEventApiResponse, RecordClockEventApiArg>({
+      query: (queryArg) => ({
+        url: `/shifts/${encodeURIComponent(String(queryArg.id))}/clock`,
+        method: 'POST',
+        body: queryArg.clockInput,
+      }),
+    }),
+    createNote: build.mutation<CreateNoteApiResponse, CreateNoteApiArg>({
+      query: (queryArg) => ({
+        url: `/notes`,
+        method: 'POST',
+        body: queryArg.noteInput,
+      }),
+    }),
+    listNotes: build.query<ListNotesApiResponse, ListNotesApiArg>({
+      query: (queryArg) => ({
+        url: `/notes`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+          shiftId: queryArg.shiftId,
+        },
+      }),
+    }),
+    listCredentials: build.query<ListCredentialsApiResponse, ListCredentialsApiArg>({
+      query: (queryArg) => ({
+        url: `/users/${encodeURIComponent(String(queryArg.id))}/credentials`,
+      }),
+    }),
+    saveCredential: build.mutation<SaveCredentialApiResponse, SaveCredentialApiArg>({
+      query: (queryArg) => ({
+        url: `/users/${encodeURIComponent(String(queryArg.id))}/credentials/${encodeURIComponent(String(queryArg['type']))}`,
+        method: 'PUT',
+        body: queryArg.saveCredentialBody,
+      }),
+    }),
+    removeCredential: build.mutation<RemoveCredentialApiResponse, RemoveCredentialApiArg>({
+      query: (queryArg) => ({
+        url: `/users/${encodeURIComponent(String(queryArg.id))}/credentials/${encodeURIComponent(String(queryArg['type']))}`,
+        method: 'DELETE',
+      }),
+    }),
+    getAvailability: build.query<GetAvailabilityApiResponse, GetAvailabilityApiArg>({
+      query: (queryArg) => ({
+        url: `/users/${encodeURIComponent(String(queryArg.id))}/availability`,
+      }),
+    }),
+    saveAvailability: build.mutation<SaveAvailabilityApiResponse, SaveAvailabilityApiArg>({
+      query: (queryArg) => ({
+        url: `/users/${encodeURIComponent(String(queryArg.id))}/availability`,
+        method: 'PUT',
+        body: queryArg.availability,
+      }),
+    }),
+    getDashboard: build.query<GetDashboardApiResponse, GetDashboardApiArg>({
+      query: () => ({ url: `/dashboard` }),
+    }),
+    saveReport: build.mutation<SaveReportApiResponse, SaveReportApiArg>({
+      query: (queryArg) => ({
+        url: `/reports`,
+        method: 'POST',
+        body: queryArg.reportInput,
+      }),
+    }),
+    saveTimesheet: build.mutation<SaveTimesheetApiResponse, SaveTimesheetApiArg>({
+      query: (queryArg) => ({
+        url: `/timesheets`,
+        method: 'POST',
+        body: queryArg.timesheetInput,
+      }),
+    }),
+    getShift: build.query<GetShiftApiResponse, GetShiftApiArg>({
+      query: (queryArg) => ({
+        url: `/shifts/${encodeURIComponent(String(queryArg.id))}`,
+      }),
+    }),
+    requestSignInCode: build.mutation<RequestSignInCodeApiResponse, RequestSignInCodeApiArg>({
+      query: (queryArg) => ({
+        url: `/auth/code`,
+        method: 'POST',
+        body: queryArg.body,
+      }),
+    }),
+    verifySignInCode: build.mutation<VerifySignInCodeApiResponse, VerifySignInCodeApiArg>({
+      query: (queryArg) => ({
+        url: `/auth/verify`,
+        method: 'POST',
+        body: queryArg.body,
+      }),
+    }),
+    signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
+      query: () => ({ url: `/auth/sign-out`, method: 'POST' }),
+    }),
+    getCurrentUser: build.query<GetCurrentUserApiResponse, GetCurrentUserApiArg>({
+      query: () => ({ url: `/me` }),
+    }),
+    getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
+      query: () => ({ url: `/health` }),
+    }),
+  }),
+  overrideExisting: false,
+});
+export { injectedRtkApi as api };
+export type ListShiftsApiResponse = /** status 200 OK */ RosterPage;
+export type ListShiftsApiArg = {
+  cursor?: string;
+  limit?: number;
+  from: string;
+  to: string;
+  scope?: 'mine' | 'open' | 'all';
+  workerId?: string;
+  clientId?: string;
+  status?: 'open' | 'requested' | 'assigned' | 'in_progress' | 'completed' | 'cancelled';
+};
+export type RecordClockEventApiResponse =
+  /** status 200 OK */ ClockEvent | /** status 201 Created */ ClockEvent;
+export type RecordClockEventApiArg = {
+  id: string;
+  clockInput: ClockInput;
+};
+export type CreateNoteApiResponse = /** status 200 OK */ Note | /** status 201 Created */ Note;
+export type CreateNoteApiArg = {
+  noteInput: NoteInput;
+};
+export type ListNotesApiResponse = /** status 200 OK */ {
+  items: Note[];
+  nextCursor: string | null;
+};
+export type ListNotesApiArg = {
+  cursor?: string;
+  limit?: number;
+  shiftId: string;
+};
+export type ListCredentialsApiResponse = /** status 200 OK */ {
+  items: Credential[];
+  nextCursor: string | null;
+};
+export type ListCredentialsApiArg = {
+  id: string;
+};
+export type SaveCredentialApiResponse = /** status 200 OK */ Credential;
+export type SaveCredentialApiArg = {
+  id: string;
+  type: 'worker_screening' | 'first_aid' | 'cpr' | 'working_with_children' | 'driver_licence';
+  saveCredentialBody: SaveCredentialBody;
+};
+export type RemoveCredentialApiResponse = /** status 200 OK */ EmptyResponse;
+export type RemoveCredentialApiArg = {
+  id: string;
+  type: 'worker_screening' | 'first_aid' | 'cpr' | 'working_with_children' | 'driver_licence';
+};
+export type GetAvailabilityApiResponse = /** status 200 OK */ Availability;
+export type GetAvailabilityApiArg = {
+  id: string;
+};
+export type SaveAvailabilityApiResponse = /** status 200 OK */ Availability;
+export type SaveAvailabilityApiArg = {
+  id: string;
+  availability: Availability;
+};
+export type GetDashboardApiResponse = /** status 200 OK */ Dashboard;
+export type GetDashboardApiArg = void;
+export type SaveReportApiResponse =
+  /** status 200 OK */ SavedReport | /** status 201 Created */ SavedReport;
+export type SaveReportApiArg = {
+  reportInput: ReportInput;
+};
+export type SaveTimesheetApiResponse =
+  /** status 200 OK */ Timesheet | /** status 201 Created */ Timesheet;
+export type SaveTimesheetApiArg = {
+  timesheetInput: TimesheetInput;
+};
+export type GetShiftApiResponse = /** status 200 OK */ ShiftDetail;
+export type GetShiftApiArg = {
+  id: string;
+};
+export type RequestSignInCodeApiResponse = /** status 200 OK */ EmptyResponse;
+export type RequestSignInCodeApiArg = {
+  body: {
+    email: string;
+  };
+};
+export type VerifySignInCodeApiResponse = /** status 200 OK */ SignInResult;
+export type VerifySignInCodeApiArg = {
+  body: {
+    email: string;
+    code: string;
+    orgId?: string;
+  };
+};
+export type SignOutApiResponse = /** status 200 OK */ EmptyResponse;
+export type SignOutApiArg = void;
+export type GetCurrentUserApiResponse = /** status 200 OK */ CurrentUser;
+export type GetCurrentUserApiArg = void;
+export type GetHealthApiResponse = /** status 200 OK */ {
+  status: 'ok';
+};
+export type GetHealthApiArg = void;
+export type ShiftClient = {
+  preferredName: string | null;
+  suburb: string;
+  address: string | null;
+  lat: number | null;
+  lng: number | null;
+  photoUrl: string | null;
+};
+export type Shift = {
+  id: string;
+  clientId: string;
+  client: ShiftClient;
+  workerId: string | null;
+  workerName: string | null;
+  start: string;
+  end: string;
+  tasks: string[];
+  notes: string;
+  status: 'open' | 'requested' | 'assigned' | 'in_progress' | 'completed' | 'cancelled';
+  version: number;
+  sleepoverStart: string | null;
+  sleepoverEnd: string | null;
+  seriesId: string | null;
+  clockInAt: string | null;
+  clockOutAt: string | null;
+  /** The caller's pending request for this shift */
+  ownRequestId: string | null;
+};
+export type RosterPage = {
+  items: Shift[];
+  nextCursor: string | null;
+  /** The nearest shift before the range */
+  previousShiftStart: string | null;
+  /** The nearest shift after the range */
+  nextShiftStart: string | null;
+};
+export type ErrorBody = {
+  code: string;
+  message: string;
+  fieldErrors?: {
+    [key: string]: string;
+  };
+};
+export type RecordFlag =
+  | 'outside_radius'
+  | 'low_accuracy'
+  | 'no_location'
+  | 'mock_location'
+  | 'late_sync'
+  | 'manual_entry'
+  | 'shift_cancelled'
+  | 'shift_reassigned';
+export type ClockEvent = {
+  id: string;
+  shiftId: string;
+  workerId: string;
+  recordedById: string;
+  kind: 'in' | 'out';
+  at: string;
+  deviceAt: string;
+  lat: number | null;
+  lng: number | null;
+  accuracyM: number | null;
+  distanceM: number | null;
+  outsideReason: string | null;
+  flags: RecordFlag[];
+  clientTempId: string | null;
+};
+export type ClockInput = {
+  kind: 'in' | 'out';
+  clientTempId: string;
+  deviceAt: string;
+  lat?: number | null;
+  lng?: number | null;
+  accuracyM?: number | null;
+  isMockLocation?: boolean;
+  outsideReason?: string | null;
+};
+export type Note = {
+  id: string;
+  shiftId: string;
+  authorId: string;
+  authorName: string;
+  body: string;
+  photoUrls: string[];
+  flags: RecordFlag[];
+  clientTempId: string;
+  createdAt: string;
+};
+export type NoteInput = {
+  shiftId: string;
+  clientTempId: string;
+  body: string;
+  deviceAt?: string;
+};
+export type Credential = {
+  workerId: string;
+  type: 'worker_screening' | 'first_aid' | 'cpr' | 'working_with_children' | 'driver_licence';
+  number: string;
+  /** The last date on which the credential is valid */
+  expiryDate: string;
+  status: 'valid' | 'expiring' | 'expired';
+  /** Negative after the expiry date */
+  daysUntilExpiry: number;
+};
+export type SaveCredentialBody = {
+  number: string;
+  expiryDate: string;
+};
+export type EmptyResponse = {};
+export type UnavailablePeriod = {
+  weekday: number;
+  startTime: string;
+  /** Local HH:mm, or 24:00 for the end of the day */
+  endTime: string;
+};
+export type Availability = {
+  /** The weekly times that cannot be worked */
+  periods: UnavailablePeriod[];
+};
+export type Alert = {
+  id: string;
+  userId: string;
+  kind:
+    | 'shift_assigned'
+    | 'shift_changed'
+    | 'shift_unassigned'
+    | 'shift_cancelled'
+    | 'shift_released'
+    | 'shift_available'
+    | 'shift_reminder'
+    | 'request_approved'
+    | 'request_rejected'
+    | 'leave_approved'
+    | 'leave_rejected'
+    | 'timesheet_sent_back'
+    | 'timesheet_reminder'
+    | 'record_flagged'
+    | 'clock_correction_requested'
+    | 'incident_reported'
+    | 'incident_deadline'
+    | 'credential_expiring'
+    | 'broadcast';
+  title: string;
+  body: string;
+  linkType: 'shift' | 'leave' | 'timesheet' | 'incident' | 'user' | 'none';
+  linkId: string | null;
+  readAt: string | null;
+  createdAt: string;
+};
+export type Dashboard = {
+  /** Latest start first; cancelled ones included */
+  clockedInShifts: Shift[];
+  /** The next five assigned shifts that have not ended */
+  upcomingShifts: Shift[];
+  /** The newest five */
+  unreadAlerts: Alert[];
+  unreadAlertCount: number;
+  pendingRequestCount: number;
+  pendingLeaveCount: number;
+  /** Clocked-out shifts whose timesheet is not yet submitted */
+  draftCount: number;
+};
+export type WakeUp = {
+  start: string;
+  end: string;
+  reason: string;
+};
+export type SavedReport = {
+  id: string;
+  shiftId: string;
+  authorId: string;
+  tasksDone: string[];
+  mood: number | null;
+  mealsFluids: string;
+  medicationGiven: boolean | null;
+  medicationDetail: string;
+  summary: string;
+  handover: string;
+  wakeUps: WakeUp[];
+  status: 'draft' | 'submitted';
+  updatedAt: string;
+  submittedAt: string | null;
+  /** The shift has been reassigned, so `id` is that of a note holding the report */
+  isKeptAsNote: boolean;
+};
+export type ReportInput = {
+  shiftId: string;
+  clientTempId: string;
+  status: 'draft' | 'submitted';
+  tasksDone?: string[];
+  mood?: number | null;
+  mealsFluids?: string;
+  medicationGiven?: boolean | null;
+  medicationDetail?: string;
+  summary?: string;
+  handover?: string;
+  wakeUps?: {
+    start: string;
+    end: string;
+    reason?: string;
+  }[];
+};
+export type Timesheet = {
+  id: string;
+  shiftId: string;
+  workerId: string;
+  start: string;
+  end: string;
+  breakMin: number;
+  km: number;
+  adjustmentReason: string | null;
+  /** Elapsed minutes less the break and the sleepover period */
+  workedMin: number;
+  hours: number;
+  sleepoverMin: number;
+  wakeUpMin: number;
+  crossesDaylightSavingChange: boolean;
+  /** A `draft` with a `reviewerComment` was sent back */
+  status: 'draft' | 'submitted' | 'approved';
+  reviewerName: string | null;
+  reviewerComment: string | null;
+  reviewedAt: string | null;
+  submittedAt: string | null;
+  updatedAt: string;
+};
+export type TimesheetInput = {
+  shiftId: string;
+  clientTempId?: string;
+  status: 'draft' | 'submitted';
+  start: string;
+  end: string;
+  breakMin?: number;
+  km?: number;
+  adjustmentReason?: string | null;
+};
+export type Report = {
+  id: string;
+  shiftId: string;
+  authorId: string;
+  tasksDone: string[];
+  mood: number | null;
+  mealsFluids: string;
+  medicationGiven: boolean | null;
+  medicationDetail: string;
+  summary: string;
+  handover: string;
+  wakeUps: WakeUp[];
+  status: 'draft' | 'submitted';
+  updatedAt: string;
+  submittedAt: string | null;
+} | null;
+export type Handover = {
+  authorName: string;
+  text: string;
+  submittedAt: string;
+};
+export type ShiftDetail = {
+  id: string;
+  clientId: string;
+  client: ShiftClient;
+  workerId: string | null;
+  workerName: string | null;
+  start: string;
+  end: string;
+  tasks: string[];
+  notes: string;
+  status: 'open' | 'requested' | 'assigned' | 'in_progress' | 'completed' | 'cancelled';
+  version: number;
+  sleepoverStart: string | null;
+  sleepoverEnd: string | null;
+  seriesId: string | null;
+  clockInAt: string | null;
+  clockOutAt: string | null;
+  /** The caller's pending request for this shift */
+  ownRequestId: string | null;
+  /** Empty when the caller may not see the client */
+  medicalAlerts: string;
+  canOpenClient: boolean;
+  clientAccessEndsAt: string | null;
+  clockEvents: ClockEvent[];
+  shiftNotes: Note[];
+  report: Report;
+  timesheet: Timesheet & (object | null);
+  handovers: Handover[];
+  cancellation: {
+    at: string;
+    byName: string | null;
+    reason: string | null;
+  } | null;
+  isClockCorrectionRequested: boolean;
+};
+export type Organization = {
+  id: string;
+  name: string;
+  timeZone: string;
+  clockRadiusM: number;
+  onCallPhone: string | null;
+};
+export type CurrentUser = {
+  id: string;
+  orgId: string;
+  name: string;
+  email: string;
+  role: 'worker' | 'coordinator';
+  emailRosterChanges: boolean;
+  organization: Organization;
+};
+export type Session = {
+  token: string;
+  user: CurrentUser;
+};
+export type OrganizationChoice = {
+  organizations: {
+    id: string;
+    name: string;
+  }[];
+};
+export type SignInResult = Session | OrganizationChoice;
+export const {
+  useRecordClockEventMutation,
+  useCreateNoteMutation,
+  useSaveCredentialMutation,
+  useRemoveCredentialMutation,
+  useSaveAvailabilityMutation,
+  useSaveReportMutation,
+  useSaveTimesheetMutation,
+  useRequestSignInCodeMutation,
+  useVerifySignInCodeMutation,
+  useSignOutMutation,
+} = injectedRtkApi;
