@@ -1,4 +1,5 @@
 import { alertExpiringCredentials } from '../services/credential-alerts.ts';
+import { sendIncidentDeadlineAlerts } from '../services/reportable-incidents.ts';
 import { deleteExpiredSignInData } from '../services/sign-in.ts';
 import { runForEachOrganization, type Job } from './job.ts';
 
@@ -9,5 +10,10 @@ export const jobs: Job[] = [
     // Hourly, because the local date changes at a different hour in each time zone.
     schedule: '7 * * * *',
     run: (context) => runForEachOrganization(context, alertExpiringCredentials),
+  },
+  {
+    name: 'send-incident-deadline-alerts',
+    schedule: '* * * * *',
+    run: (context) => runForEachOrganization(context, sendIncidentDeadlineAlerts),
   },
 ];

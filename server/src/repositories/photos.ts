@@ -1,6 +1,7 @@
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, count, eq, inArray } from 'drizzle-orm';
 import type { Database } from '../database/connection.ts';
-import { photos } from '../database/schema/photos.ts';
+import { clients } from '../database/schema/clients.ts';
+import { photos, type PhotoRow } from '../database/schema/photos.ts';
 
 export function getPhotoUrl(photoId: string): string {
   return `/photos/${photoId}`;
@@ -33,4 +34,49 @@ export function attachPhotoUrls<Row extends { id: string }>(
       .filter(({ parentId }) => parentId === record.id)
       .map(({ id }) => getPhotoUrl(id)),
   }));
+}
+
+export function insertPhoto(
+  database: Database,
+  orgId: string,
+  photo: Omit<PhotoRow, 'orgId'>,
+): void {
+  database
+    .insert(photos)
+    .values({ ...photo, orgId })
+    .run();
+}
+
+export function findPhoto(
+  database: Database,
+  orgId: string,
+  photoId: string,
+): PhotoRow | undefined {
+  return database
+    .select()
+    .from(photos)
+    .where(and(eq(photos.orgId, orgId), eq(photos.id, photoId)))
+    .get();
+}
+
+export function countPhotos(database: Database, orgId: string, parentId: string): number {
+  const row = database
+    .select({ photoCount: count() })
+    .from(photos)
+    .where(and(eq(photos.orgId, orgId), eq(photos.parentId, parentId)))
+    .get();
+  return row?.photoCount ?? 0;
+}
+
+export function updateClientPhotoUrl(
+  database: Database,
+  orgId: string,
+  clientId: string,
+  photoUrl: string,
+): void {
+  database
+    .update(clients)
+    .set({ photoUrl })
+    .where(and(eq(clients.orgId, orgId), eq(clients.id, clientId)))
+    .run();
 }

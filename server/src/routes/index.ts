@@ -5,7 +5,9 @@ import { credentialRoutes } from './credentials.ts';
 import { availabilityRoutes } from './availability.ts';
 import { dashboardRoutes } from './dashboard.ts';
 import { healthRoutes } from './health.ts';
+import { incidentRoutes } from './incidents.ts';
 import { noteRoutes } from './notes.ts';
+import { photoRoutes } from './photos.ts';
 import { reportRoutes } from './reports.ts';
 import { rosterRoutes } from './roster.ts';
 import { shiftDetailRoutes } from './shift-detail.ts';
@@ -16,6 +18,8 @@ export const routes: Route[] = [
   ...rosterRoutes,
   ...clockEventRoutes,
   ...noteRoutes,
+  ...incidentRoutes,
+  ...photoRoutes,
   ...credentialRoutes,
   ...availabilityRoutes,
   ...dashboardRoutes,

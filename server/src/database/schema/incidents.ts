@@ -47,7 +47,10 @@ export const incidents = sqliteTable(
   (table) => [
     index('incidents_organization').on(table.orgId, table.occurredAt, table.id),
     index('incidents_queue').on(table.orgId, table.status, table.occurredAt, table.id),
-    index('incidents_reporter').on(table.reporterId, table.occurredAt, table.id),
+    index('incidents_open')
+      .on(table.orgId, table.occurredAt, table.id)
+      .where(sql`status <> 'closed'`),
+    index('incidents_reporter').on(table.orgId, table.reporterId, table.occurredAt, table.id),
     index('incidents_client').on(table.clientId, table.occurredAt, table.id),
     index('incidents_notification_due')
       .on(table.orgId, table.nextNotificationDueAt, table.id)

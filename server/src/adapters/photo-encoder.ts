@@ -1,0 +1,51 @@
+import sharp from 'sharp';
+import { MAX_PHOTO_PIXELS } from '../domain/limits.ts';
+import { SizeLimitError, ValidationError } from '../errors.ts';
+
+const MAX_STORED_EDGE_PX = 2048;
+const JPEG_QUALITY = 85;
+
+// Each upload is decoded once, so the cache would only retain memory.
+sharp.cache(false);
+sharp.concurrency(1);
+// Uploaded bytes never reach the parser of another format, such as SVG or TIFF.
+sharp.block({ operation: ['VipsForeignLoad'] });
+sharp.unblock({
+  operation: ['VipsForeignLoadJpegBuffer', 'VipsForeignLoadPngBuffer', 'VipsForeignLoadWebpBuffer'],
+});
+
+let encodingQueue: Promise<unknown> = Promise.resolve();
+
+/** Runs one `encode` at a time: an interlaced image is held in memory whole while it is decoded. */
+function enqueueEncoding(encode: () => Promise<Buffer>): Promise<Buffer> {
+  const result = encodingQueue.then(encode);
+  encodingQueue = Promise.allSettled([result]);
+  return result;
+}
+
+function rejectUnreadablePhoto(): never {
+  throw new ValidationError({ file: "That photo couldn't be read. Use a JPEG, PNG or WebP." });
+}
+
+/** Decodes an upload and returns an upright JPEG without metadata, such as the GPS position. */
+export async function encodePhoto(content: Buffer): Promise<Buffer> {
+  if (content.length === 0) rejectUnreadablePhoto();
+  // metadata() reads only the header.
+  const { width, height } = await sharp(content, { limitInputPixels: false })
+    .metadata()
+    .catch(rejectUnreadablePhoto);
+  if (width * height > MAX_PHOTO_PIXELS) {
+    throw new SizeLimitError(
+      `That photo is too large. The limit is ${MAX_PHOTO_PIXELS / 1_000_000} megapixels.`,
+    );
+  }
+  // The default, failOn: 'warning', refuses intact photos from some phone cameras.
+  return enqueueEncoding(() =>
+    sharp(content, { autoOrient: true, failOn: 'error' })
+      .resize(MAX_STORED_EDGE_PX, MAX_STORED_EDGE_PX, { fit: 'inside', withoutEnlargement: true })
+      .flatten({ background: 'white' })
+      .jpeg({ quality: JPEG_QUALITY })
+      .toBuffer()
+      .catch(rejectUnreadablePhoto),
+  );
+}

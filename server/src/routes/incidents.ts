@@ -1,0 +1,108 @@
+import { defineCreateRoute, defineRoute } from '../http/route.ts';
+import { idParamsSchema } from '../schemas/fields.ts';
+import {
+  clearReportableBodySchema,
+  createFollowUpBodySchema,
+  createIncidentBodySchema,
+  incidentSchema,
+  listIncidentsQuerySchema,
+  markReportableBodySchema,
+  recordNotificationBodySchema,
+  reviewIncidentBodySchema,
+} from '../schemas/incidents.ts';
+import { pageOf } from '../schemas/pagination.ts';
+import { createIncidentFollowUp, reviewIncident } from '../services/incident-review.ts';
+import { createIncident, getIncident, listIncidents } from '../services/incidents.ts';
+import {
+  clearIncidentReportable,
+  markIncidentReportable,
+  recordIncidentNotification,
+} from '../services/reportable-incidents.ts';
+
+export const incidentRoutes = [
+  defineCreateRoute({
+    operationId: 'createIncident',
+    summary: 'Report an incident; a serious one alerts and emails every coordinator',
+    method: 'post',
+    path: '/incidents',
+    access: 'user',
+    body: createIncidentBodySchema,
+    response: incidentSchema,
+    handle: ({ context, body }) => createIncident(context, body),
+  }),
+  defineRoute({
+    operationId: 'listIncidents',
+    summary: 'List incidents, newest first; a worker gets only their own',
+    method: 'get',
+    path: '/incidents',
+    access: 'user',
+    query: listIncidentsQuerySchema,
+    response: pageOf(incidentSchema),
+    handle: ({ context, query }) => listIncidents(context, query),
+  }),
+  defineRoute({
+    operationId: 'getIncident',
+    summary: 'Get an incident; only a coordinator gets its review and reportable detail',
+    method: 'get',
+    path: '/incidents/:id',
+    access: 'user',
+    params: idParamsSchema,
+    response: incidentSchema,
+    handle: ({ context, params }) => getIncident(context, params.id),
+  }),
+  defineRoute({
+    operationId: 'reviewIncident',
+    summary: 'Start the review of an incident, or close it',
+    method: 'post',
+    path: '/incidents/:id/review',
+    access: 'coordinator',
+    params: idParamsSchema,
+    body: reviewIncidentBodySchema,
+    response: incidentSchema,
+    handle: ({ context, params, body }) => reviewIncident(context, params.id, body),
+  }),
+  defineCreateRoute({
+    operationId: 'createIncidentFollowUp',
+    summary: 'Append a follow-up entry, which can never be edited or removed',
+    method: 'post',
+    path: '/incidents/:id/follow-ups',
+    access: 'coordinator',
+    params: idParamsSchema,
+    body: createFollowUpBodySchema,
+    response: incidentSchema,
+    handle: ({ context, params, body }) => createIncidentFollowUp(context, params.id, body),
+  }),
+  defineRoute({
+    operationId: 'markIncidentReportable',
+    summary: 'Set or correct the NDIS Commission category and awareness time',
+    method: 'post',
+    path: '/incidents/:id/reportable',
+    access: 'coordinator',
+    params: idParamsSchema,
+    body: markReportableBodySchema,
+    response: incidentSchema,
+    handle: ({ context, params, body }) => markIncidentReportable(context, params.id, body),
+  }),
+  defineRoute({
+    operationId: 'clearIncidentReportable',
+    summary: 'Reverse a reportable classification before any notification is recorded',
+    method: 'post',
+    path: '/incidents/:id/reportable/clear',
+    access: 'coordinator',
+    params: idParamsSchema,
+    body: clearReportableBodySchema,
+    response: incidentSchema,
+    handle: ({ context, params, body }) => clearIncidentReportable(context, params.id, body.reason),
+  }),
+  defineCreateRoute({
+    operationId: 'recordIncidentNotification',
+    summary: 'Record when the NDIS Commission was notified, and its reference',
+    method: 'post',
+    path: '/incidents/:id/notifications',
+    access: 'coordinator',
+    params: idParamsSchema,
+    body: recordNotificationBodySchema,
+    response: incidentSchema,
+    handle: ({ context, params, body }) => recordIncidentNotification(context, params.id, body),
+  }),
+];
