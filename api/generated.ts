@@ -40,6 +40,87 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
+    createIncident: build.mutation<CreateIncidentApiResponse, CreateIncidentApiArg>({
+      query: (queryArg) => ({
+        url: `/incidents`,
+        method: 'POST',
+        body: queryArg.incidentInput,
+      }),
+    }),
+    listIncidents: build.query<ListIncidentsApiResponse, ListIncidentsApiArg>({
+      query: (queryArg) => ({
+        url: `/incidents`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+          status: queryArg.status,
+        },
+      }),
+    }),
+    getIncident: build.query<GetIncidentApiResponse, GetIncidentApiArg>({
+      query: (queryArg) => ({
+        url: `/incidents/${encodeURIComponent(String(queryArg.id))}`,
+      }),
+    }),
+    reviewIncident: build.mutation<ReviewIncidentApiResponse, ReviewIncidentApiArg>({
+      query: (queryArg) => ({
+        url: `/incidents/${encodeURIComponent(String(queryArg.id))}/review`,
+        method: 'POST',
+        body: queryArg.incidentReviewInput,
+      }),
+    }),
+    createIncidentFollowUp: build.mutation<
+      CreateIncidentFollowUpApiResponse,
+      CreateIncidentFollowUpApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/incidents/${encodeURIComponent(String(queryArg.id))}/follow-ups`,
+        method: 'POST',
+        body: queryArg.incidentFollowUpInput,
+      }),
+    }),
+    markIncidentReportable: build.mutation<
+      MarkIncidentReportableApiResponse,
+      MarkIncidentReportableApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/incidents/${encodeURIComponent(String(queryArg.id))}/reportable`,
+        method: 'POST',
+        body: queryArg.reportableIncidentInput,
+      }),
+    }),
+    clearIncidentReportable: build.mutation<
+      ClearIncidentReportableApiResponse,
+      ClearIncidentReportableApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/incidents/${encodeURIComponent(String(queryArg.id))}/reportable/clear`,
+        method: 'POST',
+        body: queryArg.body,
+      }),
+    }),
+    recordIncidentNotification: build.mutation<
+      RecordIncidentNotificationApiResponse,
+      RecordIncidentNotificationApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/incidents/${encodeURIComponent(String(queryArg.id))}/notifications`,
+        method: 'POST',
+        body: queryArg.incidentNotificationInput,
+      }),
+    }),
+    uploadPhoto: build.mutation<UploadPhotoApiResponse, UploadPhotoApiArg>({
+      query: (queryArg) => ({
+        url: `/photos`,
+        method: 'POST',
+        body: queryArg.body,
+      }),
+    }),
+    getPhoto: build.query<GetPhotoApiResponse, GetPhotoApiArg>({
+      query: (queryArg) => ({
+        url: `/photos/${encodeURIComponent(String(queryArg.id))}`,
+      }),
+    }),
     listCredentials: build.query<ListCredentialsApiResponse, ListCredentialsApiArg>({
       query: (queryArg) => ({
         url: `/users/${encodeURIComponent(String(queryArg.id))}/credentials`,
@@ -148,6 +229,67 @@ export type ListNotesApiArg = {
   cursor?: string;
   limit?: number;
   shiftId: string;
+};
+export type CreateIncidentApiResponse =
+  /** status 200 OK */ Incident | /** status 201 Created */ Incident;
+export type CreateIncidentApiArg = {
+  incidentInput: IncidentInput;
+};
+export type ListIncidentsApiResponse = /** status 200 OK */ {
+  items: Incident[];
+  nextCursor: string | null;
+};
+export type ListIncidentsApiArg = {
+  cursor?: string;
+  limit?: number;
+  /** `open` is every incident that is not closed. */
+  status?: 'open' | 'submitted' | 'under_review' | 'closed';
+};
+export type GetIncidentApiResponse = /** status 200 OK */ Incident;
+export type GetIncidentApiArg = {
+  id: string;
+};
+export type ReviewIncidentApiResponse = /** status 200 OK */ Incident;
+export type ReviewIncidentApiArg = {
+  id: string;
+  incidentReviewInput: IncidentReviewInput;
+};
+export type CreateIncidentFollowUpApiResponse =
+  /** status 200 OK */ Incident | /** status 201 Created */ Incident;
+export type CreateIncidentFollowUpApiArg = {
+  id: string;
+  incidentFollowUpInput: IncidentFollowUpInput;
+};
+export type MarkIncidentReportableApiResponse = /** status 200 OK */ Incident;
+export type MarkIncidentReportableApiArg = {
+  id: string;
+  reportableIncidentInput: ReportableIncidentInput;
+};
+export type ClearIncidentReportableApiResponse = /** status 200 OK */ Incident;
+export type ClearIncidentReportableApiArg = {
+  id: string;
+  body: {
+    reason: string;
+  };
+};
+export type RecordIncidentNotificationApiResponse =
+  /** status 200 OK */ Incident | /** status 201 Created */ Incident;
+export type RecordIncidentNotificationApiArg = {
+  id: string;
+  incidentNotificationInput: IncidentNotificationInput;
+};
+export type UploadPhotoApiResponse = /** status 200 OK */ Photo | /** status 201 Created */ Photo;
+export type UploadPhotoApiArg = {
+  body: {
+    file: Blob;
+    clientTempId?: string;
+    parentType: 'note' | 'incident' | 'client';
+    parentId: string;
+  };
+};
+export type GetPhotoApiResponse = /** status 200 OK */ Blob;
+export type GetPhotoApiArg = {
+  id: string;
 };
 export type ListCredentialsApiResponse = /** status 200 OK */ {
   items: Credential[];
@@ -308,6 +450,100 @@ export type NoteInput = {
   clientTempId: string;
   body: string;
   deviceAt?: string;
+};
+export type IncidentEntry = {
+  id: string;
+  kind: 'review_started' | 'follow_up' | 'closed';
+  comment: string;
+  authorName: string;
+  createdAt: string;
+};
+export type IncidentNotification = {
+  kind: 'immediate' | 'five_day';
+  dueAt: string;
+  notifiedAt: string | null;
+  reference: string | null;
+  recordedByName: string | null;
+};
+export type ReportableIncident = {
+  category:
+    | 'death'
+    | 'serious_injury'
+    | 'abuse_or_neglect'
+    | 'unlawful_contact_or_assault'
+    | 'sexual_misconduct'
+    | 'unauthorised_restrictive_practice';
+  awareAt: string;
+  causedHarm: boolean;
+  nextNotificationDueAt: string | null;
+  notifications: IncidentNotification[];
+};
+export type Incident = {
+  id: string;
+  reporterId: string;
+  reporterName: string;
+  clientId: string | null;
+  clientName: string | null;
+  shiftId: string | null;
+  occurredAt: string;
+  location: string;
+  category: 'injury' | 'behaviour' | 'medication' | 'property' | 'abuse_or_neglect' | 'other';
+  severity: 'low' | 'medium' | 'high' | 'critical';
+  description: string;
+  actionTaken: string;
+  witnesses: string;
+  photoUrls: string[];
+  status: 'submitted' | 'under_review' | 'closed';
+  clientTempId: string | null;
+  createdAt: string;
+  /** Oldest first. Coordinators only. */
+  entries?: IncidentEntry[];
+  reportable?: ReportableIncident;
+};
+export type IncidentInput = {
+  clientTempId?: string;
+  clientId?: string | null;
+  shiftId?: string | null;
+  occurredAt: string;
+  location: string;
+  category: 'injury' | 'behaviour' | 'medication' | 'property' | 'abuse_or_neglect' | 'other';
+  severity: 'low' | 'medium' | 'high' | 'critical';
+  description: string;
+  actionTaken: string;
+  witnesses?: string;
+};
+export type IncidentReviewInput = {
+  status: 'under_review' | 'closed';
+  comment: string;
+};
+export type IncidentFollowUpInput = {
+  clientTempId?: string;
+  comment: string;
+};
+export type ReportableIncidentInput = {
+  category:
+    | 'death'
+    | 'serious_injury'
+    | 'abuse_or_neglect'
+    | 'unlawful_contact_or_assault'
+    | 'sexual_misconduct'
+    | 'unauthorised_restrictive_practice';
+  awareAt: string;
+  causedHarm?: boolean;
+};
+export type IncidentNotificationInput = {
+  clientTempId?: string;
+  kind: 'immediate' | 'five_day';
+  notifiedAt: string;
+  reference: string;
+};
+export type Photo = {
+  id: string;
+  /** Relative to the API address; needs the bearer token. */
+  url: string;
+  parentType: 'note' | 'incident' | 'client';
+  parentId: string;
+  createdAt: string;
 };
 export type Credential = {
   workerId: string;
@@ -536,6 +772,13 @@ export type SignInResult = Session | OrganizationChoice;
 export const {
   useRecordClockEventMutation,
   useCreateNoteMutation,
+  useCreateIncidentMutation,
+  useReviewIncidentMutation,
+  useCreateIncidentFollowUpMutation,
+  useMarkIncidentReportableMutation,
+  useClearIncidentReportableMutation,
+  useRecordIncidentNotificationMutation,
+  useUploadPhotoMutation,
   useSaveCredentialMutation,
   useRemoveCredentialMutation,
   useSaveAvailabilityMutation,
