@@ -1,8 +1,15 @@
+import { backupCommand, restoreCommand } from './commands/backup.ts';
 import type { Command } from './commands/command.ts';
+import { configureSsoCommand } from './commands/configure-sso.ts';
 import { createOrganizationCommand } from './commands/create-organization.ts';
 import { parseDataDirectory } from './config.ts';
 
-const COMMANDS: Command[] = [createOrganizationCommand];
+const COMMANDS: Command[] = [
+  createOrganizationCommand,
+  configureSsoCommand,
+  backupCommand,
+  restoreCommand,
+];
 
 async function runCli([commandName, ...args]: string[]): Promise<string> {
   const command = COMMANDS.find(({ name }) => name === commandName);

@@ -9,9 +9,13 @@ export interface PhotoStorage {
   deletePhoto(photoId: string): Promise<void>;
 }
 
+export function getPhotoFile(photoDirectory: string, photoId: string): string {
+  return path.join(photoDirectory, `${photoId}.jpg`);
+}
+
 export function createDiskPhotoStorage(photoDirectory: string): PhotoStorage {
   mkdirSync(photoDirectory, { recursive: true, mode: 0o700 });
-  const getFilePath = (photoId: string): string => path.join(photoDirectory, `${photoId}.jpg`);
+  const getFilePath = (photoId: string): string => getPhotoFile(photoDirectory, photoId);
   return {
     writePhoto: (photoId, jpeg) => writeFile(getFilePath(photoId), jpeg, { flush: true }),
     readPhoto: (photoId) => readFile(getFilePath(photoId)),

@@ -10,6 +10,7 @@ import { noteRoutes } from './notes.ts';
 import { photoRoutes } from './photos.ts';
 import { reportRoutes } from './reports.ts';
 import { rosterRoutes } from './roster.ts';
+import { ssoRoutes } from './sso.ts';
 import { shiftDetailRoutes } from './shift-detail.ts';
 import { timesheetRoutes } from './timesheets.ts';
 
@@ -27,5 +28,6 @@ export const routes: Route[] = [
   ...timesheetRoutes,
   ...shiftDetailRoutes,
   ...authRoutes,
+  ...ssoRoutes,
   ...healthRoutes,
 ];
