@@ -193,6 +193,38 @@ const injectedRtkApi = api.injectEndpoints({
     getCurrentUser: build.query<GetCurrentUserApiResponse, GetCurrentUserApiArg>({
       query: () => ({ url: `/me` }),
     }),
+    startSso: build.mutation<StartSsoApiResponse, StartSsoApiArg>({
+      query: (queryArg) => ({
+        url: `/auth/sso/start`,
+        method: 'POST',
+        body: queryArg.ssoStartInput,
+      }),
+    }),
+    completeSso: build.query<CompleteSsoApiResponse, CompleteSsoApiArg>({
+      query: (queryArg) => ({
+        url: `/auth/sso/callback`,
+        params: {
+          state: queryArg.state,
+          code: queryArg.code,
+          iss: queryArg.iss,
+          error: queryArg.error,
+        },
+      }),
+    }),
+    exchangeSsoCode: build.mutation<ExchangeSsoCodeApiResponse, ExchangeSsoCodeApiArg>({
+      query: (queryArg) => ({
+        url: `/auth/sso/exchange`,
+        method: 'POST',
+        body: queryArg.ssoExchangeInput,
+      }),
+    }),
+    confirmSsoLink: build.mutation<ConfirmSsoLinkApiResponse, ConfirmSsoLinkApiArg>({
+      query: (queryArg) => ({
+        url: `/auth/sso/link`,
+        method: 'POST',
+        body: queryArg.ssoLinkInput,
+      }),
+    }),
     getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
       query: () => ({ url: `/health` }),
     }),
@@ -352,6 +384,25 @@ export type SignOutApiResponse = /** status 200 OK */ EmptyResponse;
 export type SignOutApiArg = void;
 export type GetCurrentUserApiResponse = /** status 200 OK */ CurrentUser;
 export type GetCurrentUserApiArg = void;
+export type StartSsoApiResponse = /** status 200 OK */ SsoAuthorization;
+export type StartSsoApiArg = {
+  ssoStartInput: SsoStartInput;
+};
+export type CompleteSsoApiResponse = unknown;
+export type CompleteSsoApiArg = {
+  state?: string;
+  code?: string;
+  iss?: string;
+  error?: string;
+};
+export type ExchangeSsoCodeApiResponse = /** status 200 OK */ SsoExchangeResult;
+export type ExchangeSsoCodeApiArg = {
+  ssoExchangeInput: SsoExchangeInput;
+};
+export type ConfirmSsoLinkApiResponse = /** status 200 OK */ Session;
+export type ConfirmSsoLinkApiArg = {
+  ssoLinkInput: SsoLinkInput;
+};
 export type GetHealthApiResponse = /** status 200 OK */ {
   status: 'ok';
 };
@@ -769,6 +820,30 @@ export type OrganizationChoice = {
   }[];
 };
 export type SignInResult = Session | OrganizationChoice;
+export type SsoAuthorization = {
+  authorizationUrl: string;
+};
+export type SsoStartInput = {
+  email: string;
+  /** The SHA-256 of the code verifier, in unpadded base64url. */
+  codeChallenge: string;
+  /** `alongside://sso` by default, or a URL on an origin in CORS_ORIGINS. */
+  redirectUri?: string;
+};
+export type SsoEmailChallenge = {
+  email: string;
+  linkToken: string;
+};
+export type SsoExchangeResult = Session | SsoEmailChallenge;
+export type SsoExchangeInput = {
+  code: string;
+  codeVerifier: string;
+};
+export type SsoLinkInput = {
+  linkToken: string;
+  codeVerifier: string;
+  code: string;
+};
 export const {
   useRecordClockEventMutation,
   useCreateNoteMutation,
@@ -787,4 +862,7 @@ export const {
   useRequestSignInCodeMutation,
   useVerifySignInCodeMutation,
   useSignOutMutation,
+  useStartSsoMutation,
+  useExchangeSsoCodeMutation,
+  useConfirmSsoLinkMutation,
 } = injectedRtkApi;
