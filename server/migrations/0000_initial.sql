@@ -225,6 +225,7 @@ CREATE TABLE `leave_applications` (
 	`reviewer_id` text,
 	`reviewer_comment` text,
 	`reviewed_at` text,
+	`reopened_shift_ids` text DEFAULT '[]' NOT NULL,
 	`created_at` text NOT NULL,
 	FOREIGN KEY (`org_id`) REFERENCES `organizations`(`id`) ON UPDATE no action ON DELETE no action,
 	FOREIGN KEY (`worker_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE no action,
@@ -236,6 +237,8 @@ CREATE TABLE `leave_applications` (
 --> statement-breakpoint
 CREATE INDEX `leave_queue` ON `leave_applications` (`org_id`,`status`,`end_date`,`id`);--> statement-breakpoint
 CREATE INDEX `leave_worker` ON `leave_applications` (`worker_id`,`end_date`,`id`);--> statement-breakpoint
+CREATE INDEX `leave_organization` ON `leave_applications` (`org_id`,`end_date`,`id`);--> statement-breakpoint
+CREATE INDEX `leave_decisions` ON `leave_applications` (`org_id`,`reviewed_at`,`id`) WHERE reviewed_at is not null;--> statement-breakpoint
 CREATE TABLE `notes` (
 	`id` text PRIMARY KEY NOT NULL,
 	`org_id` text NOT NULL,
@@ -418,7 +421,7 @@ CREATE TABLE `shift_series` (
 	FOREIGN KEY (`worker_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE no action
 );
 --> statement-breakpoint
-CREATE INDEX `shift_series_generation` ON `shift_series` (`org_id`,`generated_through_date`);--> statement-breakpoint
+CREATE INDEX `shift_series_generation` ON `shift_series` (`org_id`,`generated_through_date`) WHERE end_date is null or end_date > generated_through_date;--> statement-breakpoint
 CREATE INDEX `shift_series_worker` ON `shift_series` (`org_id`,`worker_id`);--> statement-breakpoint
 CREATE INDEX `shift_series_client` ON `shift_series` (`org_id`,`client_id`);--> statement-breakpoint
 CREATE TABLE `former_shift_workers` (
