@@ -398,6 +398,8 @@ CREATE UNIQUE INDEX `shift_requests_pending` ON `shift_requests` (`shift_id`,`wo
 CREATE INDEX `shift_requests_shift` ON `shift_requests` (`shift_id`);--> statement-breakpoint
 CREATE INDEX `shift_requests_queue` ON `shift_requests` (`org_id`,`status`,`created_at`,`id`);--> statement-breakpoint
 CREATE INDEX `shift_requests_worker` ON `shift_requests` (`worker_id`,`status`,`created_at`,`id`);--> statement-breakpoint
+CREATE INDEX `shift_requests_worker_history` ON `shift_requests` (`worker_id`,`created_at`,`id`);--> statement-breakpoint
+CREATE INDEX `shift_requests_decided` ON `shift_requests` (`org_id`,`reviewed_at`,`id`) WHERE status <> 'pending';--> statement-breakpoint
 CREATE TABLE `shift_series` (
 	`id` text PRIMARY KEY NOT NULL,
 	`org_id` text NOT NULL,
@@ -472,6 +474,7 @@ CREATE INDEX `shifts_worker` ON `shifts` (`worker_id`,`start`,`id`);--> statemen
 CREATE INDEX `shifts_client` ON `shifts` (`client_id`,`start`,`id`);--> statement-breakpoint
 CREATE INDEX `shifts_status` ON `shifts` (`org_id`,`status`,`start`,`id`);--> statement-breakpoint
 CREATE INDEX `shifts_unfilled` ON `shifts` (`org_id`,`start`,`id`) WHERE status in ('open', 'requested');--> statement-breakpoint
+CREATE INDEX `shifts_completed_by_client` ON `shifts` (`client_id`,`worker_id`,`org_id`) WHERE status = 'completed';--> statement-breakpoint
 CREATE INDEX `shifts_clocked_in` ON `shifts` (`org_id`,`worker_id`) WHERE clock_in_at is not null and clock_out_at is null;--> statement-breakpoint
 CREATE UNIQUE INDEX `shifts_series_occurrence` ON `shifts` (`series_id`,`series_date`) WHERE series_id is not null;--> statement-breakpoint
 CREATE INDEX `shifts_timesheet_due` ON `shifts` (`org_id`,`worker_id`,`start`,`id`) WHERE clock_out_at is not null and timesheet_submitted_at is null;--> statement-breakpoint
