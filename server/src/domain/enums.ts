@@ -87,6 +87,7 @@ export const ALERT_KINDS = [
   'request_rejected',
   'leave_approved',
   'leave_rejected',
+  'leave_cancelled',
   'timesheet_sent_back',
   'timesheet_reminder',
   'record_flagged',

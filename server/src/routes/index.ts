@@ -4,6 +4,7 @@ import { clockEventRoutes } from './clock-events.ts';
 import { credentialRoutes } from './credentials.ts';
 import { availabilityRoutes } from './availability.ts';
 import { dashboardRoutes } from './dashboard.ts';
+import { leaveRoutes } from './leave.ts';
 import { healthRoutes } from './health.ts';
 import { incidentRoutes } from './incidents.ts';
 import { noteRoutes } from './notes.ts';
@@ -27,6 +28,7 @@ export const routes: Route[] = [
   ...reportRoutes,
   ...timesheetRoutes,
   ...shiftDetailRoutes,
+  ...leaveRoutes,
   ...authRoutes,
   ...ssoRoutes,
   ...healthRoutes,

@@ -26,11 +26,17 @@ export const leaveApplications = sqliteTable(
     reviewerId: text().references(() => users.id),
     reviewerComment: text(),
     reviewedAt: text(),
+    /** The shifts that approval took from the worker. */
+    reopenedShiftIds: text({ mode: 'json' }).$type<string[]>().notNull().default([]),
     createdAt: text().notNull(),
   },
   (table) => [
     index('leave_queue').on(table.orgId, table.status, table.endDate, table.id),
     index('leave_worker').on(table.workerId, table.endDate, table.id),
+    index('leave_organization').on(table.orgId, table.endDate, table.id),
+    index('leave_decisions')
+      .on(table.orgId, table.reviewedAt, table.id)
+      .where(sql`reviewed_at is not null`),
     check('leave_type_value', isOneOf(table.type, LEAVE_TYPES)),
     check('leave_status_value', isOneOf(table.status, APPLICATION_STATUSES)),
     check('leave_dates', sql`${table.endDate} >= ${table.startDate}`),

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { clients } from './clients.ts';
 import { organizations } from './organizations.ts';
@@ -33,7 +34,9 @@ export const shiftSeries = sqliteTable(
     createdAt: text().notNull(),
   },
   (table) => [
-    index('shift_series_generation').on(table.orgId, table.generatedThroughDate),
+    index('shift_series_generation')
+      .on(table.orgId, table.generatedThroughDate)
+      .where(sql`end_date is null or end_date > generated_through_date`),
     index('shift_series_worker').on(table.orgId, table.workerId),
     index('shift_series_client').on(table.orgId, table.clientId),
   ],

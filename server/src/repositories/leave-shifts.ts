@@ -1,0 +1,65 @@
+import { and, gt, lt, sql } from 'drizzle-orm';
+import type { Database } from '../database/connection.ts';
+import { definePreparedQuery } from '../database/prepared-query.ts';
+import { shifts } from '../database/schema/shifts.ts';
+import type { Instant } from '../domain/instant.ts';
+import type { Interval } from '../domain/shift-calendar.ts';
+import { selectShiftListings, type ShiftListing } from './shift-listings.ts';
+
+interface WorkerInterval extends Interval {
+  workerId: string;
+}
+
+// One JSON parameter holds every interval. CROSS JOIN makes each one a search of the worker's
+// index, and the unary plus keeps SQLite from choosing an organization-wide index instead.
+const getIdQuery = definePreparedQuery((database) =>
+  database
+    .select({ shiftId: shifts.id, intervalIndex: sql<number>`intervals.key` })
+    .from(sql`json_each(${sql.placeholder('intervals')}) as intervals`)
+    .crossJoin(shifts)
+    .where(
+      and(
+        sql`${shifts.workerId} = intervals.value ->> 'workerId'`,
+        sql`+${shifts.orgId} = ${sql.placeholder('orgId')}`,
+        sql`${shifts.status} = 'assigned'`,
+        gt(shifts.start, sql.placeholder('now')),
+        lt(shifts.start, sql`intervals.value ->> 'end'`),
+        gt(shifts.end, sql`intervals.value ->> 'start'`),
+      ),
+    )
+    .prepare(),
+);
+
+const getListingQuery = definePreparedQuery((database) =>
+  selectShiftListings(database)
+    .where(
+      and(
+        sql`+${shifts.orgId} = ${sql.placeholder('orgId')}`,
+        sql`${shifts.id} in (select value from json_each(${sql.placeholder('shiftIds')}))`,
+      ),
+    )
+    .orderBy(shifts.start, shifts.id)
+    .prepare(),
+);
+
+/** For each of `intervals`, its worker's assigned shifts that overlap it and start after `now`. */
+export function listUnstartedShiftIds(
+  database: Database,
+  orgId: string,
+  intervals: WorkerInterval[],
+  now: Instant,
+): string[][] {
+  const shiftIdLists = intervals.map((): string[] => []);
+  const rows = getIdQuery(database).all({ orgId, now, intervals: JSON.stringify(intervals) });
+  for (const { intervalIndex, shiftId } of rows) shiftIdLists[intervalIndex]?.push(shiftId);
+  return shiftIdLists;
+}
+
+export function listShiftListingsById(
+  database: Database,
+  orgId: string,
+  shiftIds: string[],
+  viewerId: string,
+): ShiftListing[] {
+  return getListingQuery(database).all({ orgId, viewerId, shiftIds: JSON.stringify(shiftIds) });
+}

@@ -1,0 +1,81 @@
+import type { RequestContext } from '../context.ts';
+import type { LeaveApplicationRow } from '../database/schema/leave.ts';
+import { doLeaveDatesOverlap, type LeaveDates } from '../domain/leave.ts';
+import { addDays } from '../domain/local-date.ts';
+import type { Interval } from '../domain/shift-calendar.ts';
+import { getStartOfDay } from '../domain/time-zone.ts';
+import { toShift } from '../policies/shifts.ts';
+import { listShiftListingsById, listUnstartedShiftIds } from '../repositories/leave-shifts.ts';
+import { listAbsences } from '../repositories/leave.ts';
+import type { Absence, LeaveImpact } from '../schemas/leave.ts';
+import type { Shift } from '../schemas/shifts.ts';
+
+const MAX_LISTED_ABSENCES = 20;
+
+type Leave = LeaveDates & Pick<LeaveApplicationRow, 'workerId' | 'status' | 'reopenedShiftIds'>;
+
+export function getLeaveInterval({ startDate, endDate }: LeaveDates, timeZone: string): Interval {
+  return {
+    start: getStartOfDay(startDate, timeZone),
+    end: getStartOfDay(addDays(endDate, 1), timeZone),
+  };
+}
+
+function loadAffectedShifts(context: RequestContext, leaves: Leave[]): Map<Leave, Shift[]> {
+  const { database, clock, organization, caller } = context;
+  const now = clock.now();
+  const pendingLeaves = leaves.filter(({ status }) => status === 'pending');
+  const intervals = pendingLeaves.map((leave) => ({
+    workerId: leave.workerId,
+    ...getLeaveInterval(leave, organization.timeZone),
+  }));
+  const pendingShiftIds = listUnstartedShiftIds(database, organization.id, intervals, now);
+  const getShiftIds = (leave: Leave): string[] => {
+    if (leave.status === 'pending') return pendingShiftIds[pendingLeaves.indexOf(leave)] ?? [];
+    // A reopened shift may now be a colleague's, which the worker may not see.
+    return caller.role === 'coordinator' ? leave.reopenedShiftIds : [];
+  };
+
+  const shifts = listShiftListingsById(
+    database,
+    organization.id,
+    leaves.flatMap(getShiftIds),
+    caller.id,
+  ).map((listing) => toShift(listing, caller, now));
+  return new Map(
+    leaves.map((leave) => {
+      const shiftIds = new Set(getShiftIds(leave));
+      return [leave, shifts.filter(({ id }) => shiftIds.has(id))];
+    }),
+  );
+}
+
+function loadAbsences(
+  { database, organization, caller }: RequestContext,
+  leaves: Leave[],
+): Absence[] {
+  const dates = leaves.flatMap(({ startDate, endDate }) => [startDate, endDate]).sort();
+  const startDate = dates[0];
+  const endDate = dates.at(-1);
+  if (caller.role !== 'coordinator' || !startDate || !endDate) return [];
+  return listAbsences(database, organization.id, { startDate, endDate });
+}
+
+/** Loads the impact of all `leaves` in three queries, and returns a getter for that of each one. */
+export function loadLeaveImpacts(
+  context: RequestContext,
+  leaves: Leave[],
+): (leave: Leave) => LeaveImpact {
+  const shiftsByLeave = loadAffectedShifts(context, leaves);
+  const absences = loadAbsences(context, leaves);
+  return (leave) => {
+    const otherAbsences = absences.filter(
+      (absence) => absence.workerId !== leave.workerId && doLeaveDatesOverlap(absence, leave),
+    );
+    return {
+      affectedShifts: shiftsByLeave.get(leave) ?? [],
+      otherAbsences: otherAbsences.slice(0, MAX_LISTED_ABSENCES),
+      otherAbsenceCount: otherAbsences.length,
+    };
+  };
+}
