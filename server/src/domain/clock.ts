@@ -1,5 +1,5 @@
 import { calculateDistanceMeters, toCoordinates, type Coordinates } from './distance.ts';
-import type { RecordFlag } from './enums.ts';
+import type { ClockKind, RecordFlag, ShiftStatus } from './enums.ts';
 import { addMinutes, type Instant } from './instant.ts';
 
 const CLOCK_IN_LEAD_MINUTES = 15;
@@ -51,4 +51,19 @@ export function assessPosition(
   if (distanceM > clockRadiusM) flags.push('outside_radius');
   if (accuracyM <= 0 || accuracyM > MAX_ACCURACY_M) flags.push('low_accuracy');
   return { distanceM, flags };
+}
+
+/** The first clock event that a shift should have by `now` and lacks. */
+export function getMissingClockKind(
+  shift: {
+    end: Instant;
+    status: ShiftStatus;
+    clockInAt: Instant | null;
+    clockOutAt: Instant | null;
+  },
+  now: Instant,
+): ClockKind | null {
+  if (shift.clockOutAt || now < shift.end) return null;
+  if (shift.clockInAt) return 'out';
+  return shift.status === 'assigned' ? 'in' : null;
 }

@@ -1,5 +1,6 @@
 import type { Route } from '../http/route.ts';
 import { authRoutes } from './auth.ts';
+import { clockCorrectionRoutes } from './clock-corrections.ts';
 import { clockEventRoutes } from './clock-events.ts';
 import { credentialRoutes } from './credentials.ts';
 import { availabilityRoutes } from './availability.ts';
@@ -9,6 +10,7 @@ import { healthRoutes } from './health.ts';
 import { incidentRoutes } from './incidents.ts';
 import { noteRoutes } from './notes.ts';
 import { photoRoutes } from './photos.ts';
+import { pastShiftRoutes } from './past-shifts.ts';
 import { reportRoutes } from './reports.ts';
 import { rosterRoutes } from './roster.ts';
 import { ssoRoutes } from './sso.ts';
@@ -18,7 +20,9 @@ import { timesheetRoutes } from './timesheets.ts';
 // Express matches in order: a literal path such as /shifts/past precedes /shifts/:id.
 export const routes: Route[] = [
   ...rosterRoutes,
+  ...pastShiftRoutes,
   ...clockEventRoutes,
+  ...clockCorrectionRoutes,
   ...noteRoutes,
   ...incidentRoutes,
   ...photoRoutes,

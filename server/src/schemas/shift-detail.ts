@@ -6,6 +6,7 @@ import { handoverSchema, reportSchema } from './reports.ts';
 import { shiftSchema } from './shifts.ts';
 import { timesheetSchema } from './timesheets.ts';
 
+// Unions, because nullable() on a named schema makes the OpenAPI component itself nullable.
 export const shiftDetailSchema = z
   .object({
     ...shiftSchema.shape,
@@ -14,8 +15,8 @@ export const shiftDetailSchema = z
     clientAccessEndsAt: timestampSchema.nullable(),
     clockEvents: z.array(clockEventSchema),
     shiftNotes: z.array(noteSchema),
-    report: reportSchema.nullable(),
-    timesheet: timesheetSchema.nullable(),
+    report: z.union([reportSchema, z.null()]),
+    timesheet: z.union([timesheetSchema, z.null()]),
     handovers: z.array(handoverSchema),
     cancellation: z
       .object({ at: timestampSchema, byName: z.string().nullable(), reason: z.string().nullable() })

@@ -1,0 +1,30 @@
+import { and, eq } from 'drizzle-orm';
+import type { Database } from '../database/connection.ts';
+import { clockCorrectionRequests } from '../database/schema/clock-correction-requests.ts';
+
+/** Returns false when the worker already has an unanswered request for the shift. */
+export function insertClockCorrectionRequest(
+  database: Database,
+  orgId: string,
+  request: Omit<typeof clockCorrectionRequests.$inferInsert, 'orgId'>,
+): boolean {
+  const { changes } = database
+    .insert(clockCorrectionRequests)
+    .values({ ...request, orgId })
+    .onConflictDoNothing()
+    .run();
+  return changes > 0;
+}
+
+export function deleteClockCorrectionRequests(
+  database: Database,
+  orgId: string,
+  shiftId: string,
+): void {
+  database
+    .delete(clockCorrectionRequests)
+    .where(
+      and(eq(clockCorrectionRequests.orgId, orgId), eq(clockCorrectionRequests.shiftId, shiftId)),
+    )
+    .run();
+}

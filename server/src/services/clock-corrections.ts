@@ -1,0 +1,108 @@
+import type { RequestContext } from '../context.ts';
+import { createId } from '../database/columns.ts';
+import { getClockInWindowState } from '../domain/clock.ts';
+import { validateManualClockEvent } from '../domain/manual-clock-event.ts';
+import { formatShiftTimes } from '../domain/time-format.ts';
+import { assertValidFields, BusinessRuleError, ConflictError, requireRecord } from '../errors.ts';
+import { requireOwnShift } from '../policies/shifts.ts';
+import {
+  deleteClockCorrectionRequests,
+  insertClockCorrectionRequest,
+} from '../repositories/clock-correction-requests.ts';
+import { findShift } from '../repositories/shifts.ts';
+import type {
+  ClockCorrectionBody,
+  ClockCorrectionRequest,
+  ManualClockBody,
+} from '../schemas/clock-corrections.ts';
+import type { ClockEvent } from '../schemas/clock-events.ts';
+import { alertCoordinators } from './alert-delivery.ts';
+import { recordAuditEvent } from './audit.ts';
+import { assertClockOutFollowsClockIn, storeClockEvent } from './clock-events.ts';
+import { createOnce, type CreateResult } from './idempotency.ts';
+
+export function recordManualClockEvent(
+  context: RequestContext,
+  shiftId: string,
+  body: ManualClockBody,
+): CreateResult<ClockEvent> {
+  const { database, clock, organization, caller } = context;
+  const { kind, deviceAt } = body;
+  return createOnce(context, 'recordManualClockEvent', body.clientTempId, () => {
+    const shift = requireRecord(findShift(database, organization.id, shiftId));
+    if (!shift.workerId) {
+      throw new BusinessRuleError('shift_unfilled', 'Give this shift to a worker first.');
+    }
+    if (kind === 'in' ? shift.clockInAt : shift.clockOutAt) {
+      throw new ConflictError('already_clocked', `This shift already has a clock-${kind}.`);
+    }
+    const now = clock.now();
+    assertValidFields(validateManualClockEvent(body, shift, now));
+    if (kind === 'out') assertClockOutFollowsClockIn(shift.clockInAt, deviceAt);
+
+    const event: ClockEvent = {
+      id: createId(),
+      shiftId,
+      workerId: shift.workerId,
+      recordedById: caller.id,
+      kind,
+      at: now,
+      deviceAt,
+      lat: null,
+      lng: null,
+      accuracyM: null,
+      distanceM: null,
+      outsideReason: body.reason,
+      flags: shift.status === 'cancelled' ? ['manual_entry', 'shift_cancelled'] : ['manual_entry'],
+      clientTempId: body.clientTempId ?? null,
+    };
+    storeClockEvent(context, shift, event);
+    deleteClockCorrectionRequests(database, organization.id, shiftId);
+    return event;
+  });
+}
+
+export function requestClockCorrection(
+  context: RequestContext,
+  shiftId: string,
+  { message, clientTempId }: ClockCorrectionBody,
+): CreateResult<ClockCorrectionRequest> {
+  const { database, clock, organization, caller } = context;
+  return createOnce(context, 'requestClockCorrection', clientTempId, () => {
+    const shift = requireOwnShift(context, shiftId);
+    const createdAt = clock.now();
+    if (shift.clockOutAt) {
+      throw new ConflictError(
+        'already_clocked',
+        'This shift has both clock times. You can adjust them on your timesheet.',
+      );
+    }
+    if (!shift.clockInAt && getClockInWindowState(shift, createdAt) === 'not_open') {
+      throw new BusinessRuleError('shift_not_started', "This shift hasn't started yet.");
+    }
+    if (
+      !insertClockCorrectionRequest(database, organization.id, {
+        shiftId,
+        workerId: caller.id,
+        createdAt,
+      })
+    ) {
+      throw new ConflictError('already_requested', "You've already asked your coordinator.");
+    }
+
+    recordAuditEvent(context, {
+      action: 'shift.clock_correction_requested',
+      entityId: shiftId,
+      reason: message,
+    });
+    alertCoordinators(context, {
+      kind: 'clock_correction_requested',
+      title: `A worker needs a clock-${shift.clockInAt ? 'out' : 'in'} recorded`,
+      body: [caller.name, formatShiftTimes(shift, organization.timeZone), message]
+        .filter(Boolean)
+        .join(' · '),
+      link: { type: 'shift', id: shiftId },
+    });
+    return { shiftId, createdAt };
+  });
+}
