@@ -16,11 +16,43 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
+    listPastShifts: build.query<ListPastShiftsApiResponse, ListPastShiftsApiArg>({
+      query: (queryArg) => ({
+        url: `/shifts/past`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+          from: queryArg['from'],
+          to: queryArg.to,
+          search: queryArg.search,
+        },
+      }),
+    }),
     recordClockEvent: build.mutation<RecordClockEventApiResponse, RecordClockEventApiArg>({
       query: (queryArg) => ({
         url: `/shifts/${encodeURIComponent(String(queryArg.id))}/clock`,
         method: 'POST',
         body: queryArg.clockInput,
+      }),
+    }),
+    recordManualClockEvent: build.mutation<
+      RecordManualClockEventApiResponse,
+      RecordManualClockEventApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/shifts/${encodeURIComponent(String(queryArg.id))}/manual-clock`,
+        method: 'POST',
+        body: queryArg.manualClockInput,
+      }),
+    }),
+    requestClockCorrection: build.mutation<
+      RequestClockCorrectionApiResponse,
+      RequestClockCorrectionApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/shifts/${encodeURIComponent(String(queryArg.id))}/clock-correction-requests`,
+        method: 'POST',
+        body: queryArg.clockCorrectionInput,
       }),
     }),
     createNote: build.mutation<CreateNoteApiResponse, CreateNoteApiArg>({
@@ -168,9 +200,115 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.timesheetInput,
       }),
     }),
+    listOwnTimesheets: build.query<ListOwnTimesheetsApiResponse, ListOwnTimesheetsApiArg>({
+      query: (queryArg) => ({
+        url: `/timesheets`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+          from: queryArg['from'],
+          to: queryArg.to,
+          status: queryArg.status,
+        },
+      }),
+    }),
+    listTimesheetQueue: build.query<ListTimesheetQueueApiResponse, ListTimesheetQueueApiArg>({
+      query: (queryArg) => ({
+        url: `/timesheets/queue`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+          view: queryArg.view,
+        },
+      }),
+    }),
+    previewTimesheetApproval: build.query<
+      PreviewTimesheetApprovalApiResponse,
+      PreviewTimesheetApprovalApiArg
+    >({
+      query: () => ({ url: `/timesheets/approval-preview` }),
+    }),
+    approveTimesheets: build.mutation<ApproveTimesheetsApiResponse, ApproveTimesheetsApiArg>({
+      query: (queryArg) => ({
+        url: `/timesheets/approve`,
+        method: 'POST',
+        body: queryArg.timesheetApprovalInput,
+      }),
+    }),
+    getTimesheet: build.query<GetTimesheetApiResponse, GetTimesheetApiArg>({
+      query: (queryArg) => ({
+        url: `/timesheets/${encodeURIComponent(String(queryArg.id))}`,
+      }),
+    }),
+    reviewTimesheet: build.mutation<ReviewTimesheetApiResponse, ReviewTimesheetApiArg>({
+      query: (queryArg) => ({
+        url: `/timesheets/${encodeURIComponent(String(queryArg.id))}/review`,
+        method: 'POST',
+        body: queryArg.timesheetReviewInput,
+      }),
+    }),
     getShift: build.query<GetShiftApiResponse, GetShiftApiArg>({
       query: (queryArg) => ({
         url: `/shifts/${encodeURIComponent(String(queryArg.id))}`,
+      }),
+    }),
+    createLeave: build.mutation<CreateLeaveApiResponse, CreateLeaveApiArg>({
+      query: (queryArg) => ({
+        url: `/leave`,
+        method: 'POST',
+        body: queryArg.createLeaveBody,
+      }),
+    }),
+    listLeave: build.query<ListLeaveApiResponse, ListLeaveApiArg>({
+      query: (queryArg) => ({
+        url: `/leave`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+          status: queryArg.status,
+          workerId: queryArg.workerId,
+        },
+      }),
+    }),
+    getLeave: build.query<GetLeaveApiResponse, GetLeaveApiArg>({
+      query: (queryArg) => ({
+        url: `/leave/${encodeURIComponent(String(queryArg.id))}`,
+      }),
+    }),
+    withdrawLeave: build.mutation<WithdrawLeaveApiResponse, WithdrawLeaveApiArg>({
+      query: (queryArg) => ({
+        url: `/leave/${encodeURIComponent(String(queryArg.id))}/withdraw`,
+        method: 'POST',
+      }),
+    }),
+    reviewLeave: build.mutation<ReviewLeaveApiResponse, ReviewLeaveApiArg>({
+      query: (queryArg) => ({
+        url: `/leave/${encodeURIComponent(String(queryArg.id))}/review`,
+        method: 'POST',
+        body: queryArg.reviewLeaveBody,
+      }),
+    }),
+    cancelLeave: build.mutation<CancelLeaveApiResponse, CancelLeaveApiArg>({
+      query: (queryArg) => ({
+        url: `/leave/${encodeURIComponent(String(queryArg.id))}/cancel`,
+        method: 'POST',
+        body: queryArg.body,
+      }),
+    }),
+    previewLeave: build.query<PreviewLeaveApiResponse, PreviewLeaveApiArg>({
+      query: (queryArg) => ({
+        url: `/users/${encodeURIComponent(String(queryArg.id))}/leave/preview`,
+        params: {
+          startDate: queryArg.startDate,
+          endDate: queryArg.endDate,
+        },
+      }),
+    }),
+    recordLeave: build.mutation<RecordLeaveApiResponse, RecordLeaveApiArg>({
+      query: (queryArg) => ({
+        url: `/users/${encodeURIComponent(String(queryArg.id))}/leave`,
+        method: 'POST',
+        body: queryArg.recordLeaveBody,
       }),
     }),
     requestSignInCode: build.mutation<RequestSignInCodeApiResponse, RequestSignInCodeApiArg>({
@@ -243,11 +381,33 @@ export type ListShiftsApiArg = {
   clientId?: string;
   status?: 'open' | 'requested' | 'assigned' | 'in_progress' | 'completed' | 'cancelled';
 };
+export type ListPastShiftsApiResponse = /** status 200 OK */ PastShiftPage;
+export type ListPastShiftsApiArg = {
+  cursor?: string;
+  limit?: number;
+  from?: string;
+  /** Inclusive */
+  to?: string;
+  /** Part of the client's preferred name */
+  search?: string;
+};
 export type RecordClockEventApiResponse =
   /** status 200 OK */ ClockEvent | /** status 201 Created */ ClockEvent;
 export type RecordClockEventApiArg = {
   id: string;
   clockInput: ClockInput;
+};
+export type RecordManualClockEventApiResponse =
+  /** status 200 OK */ ClockEvent | /** status 201 Created */ ClockEvent;
+export type RecordManualClockEventApiArg = {
+  id: string;
+  manualClockInput: ManualClockInput;
+};
+export type RequestClockCorrectionApiResponse =
+  /** status 200 OK */ ClockCorrectionRequest | /** status 201 Created */ ClockCorrectionRequest;
+export type RequestClockCorrectionApiArg = {
+  id: string;
+  clockCorrectionInput: ClockCorrectionInput;
 };
 export type CreateNoteApiResponse = /** status 200 OK */ Note | /** status 201 Created */ Note;
 export type CreateNoteApiArg = {
@@ -362,9 +522,89 @@ export type SaveTimesheetApiResponse =
 export type SaveTimesheetApiArg = {
   timesheetInput: TimesheetInput;
 };
+export type ListOwnTimesheetsApiResponse = /** status 200 OK */ OwnTimesheetPage;
+export type ListOwnTimesheetsApiArg = {
+  cursor?: string;
+  limit?: number;
+  from?: string;
+  /** Inclusive */
+  to?: string;
+  /** `to_do` is a clocked-out shift with no timesheet, a draft, or one sent back */
+  status?: 'to_do' | 'submitted' | 'approved';
+};
+export type ListTimesheetQueueApiResponse = /** status 200 OK */ TimesheetQueuePage;
+export type ListTimesheetQueueApiArg = {
+  cursor?: string;
+  limit?: number;
+  /** `pending` has the earliest shift first; `history` has the latest decision first */
+  view?: 'pending' | 'history';
+};
+export type PreviewTimesheetApprovalApiResponse = /** status 200 OK */ TimesheetApprovalPreview;
+export type PreviewTimesheetApprovalApiArg = void;
+export type ApproveTimesheetsApiResponse = /** status 200 OK */ TimesheetApprovalResult;
+export type ApproveTimesheetsApiArg = {
+  timesheetApprovalInput: TimesheetApprovalInput;
+};
+export type GetTimesheetApiResponse = /** status 200 OK */ TimesheetDetail;
+export type GetTimesheetApiArg = {
+  id: string;
+};
+export type ReviewTimesheetApiResponse = /** status 200 OK */ TimesheetDetail;
+export type ReviewTimesheetApiArg = {
+  id: string;
+  timesheetReviewInput: TimesheetReviewInput;
+};
 export type GetShiftApiResponse = /** status 200 OK */ ShiftDetail;
 export type GetShiftApiArg = {
   id: string;
+};
+export type CreateLeaveApiResponse =
+  /** status 200 OK */ LeaveApplication | /** status 201 Created */ LeaveApplication;
+export type CreateLeaveApiArg = {
+  createLeaveBody: CreateLeaveBody;
+};
+export type ListLeaveApiResponse = /** status 200 OK */ {
+  items: LeaveApplication[];
+  nextCursor: string | null;
+};
+export type ListLeaveApiArg = {
+  cursor?: string;
+  limit?: number;
+  /** pending lists the soonest first; decided, the latest decision first */
+  status?: 'pending' | 'approved' | 'rejected' | 'withdrawn' | 'decided';
+  workerId?: string;
+};
+export type GetLeaveApiResponse = /** status 200 OK */ LeaveApplication;
+export type GetLeaveApiArg = {
+  id: string;
+};
+export type WithdrawLeaveApiResponse = /** status 200 OK */ LeaveApplication;
+export type WithdrawLeaveApiArg = {
+  id: string;
+};
+export type ReviewLeaveApiResponse = /** status 200 OK */ LeaveApplication;
+export type ReviewLeaveApiArg = {
+  id: string;
+  reviewLeaveBody: ReviewLeaveBody;
+};
+export type CancelLeaveApiResponse = /** status 200 OK */ LeaveApplication;
+export type CancelLeaveApiArg = {
+  id: string;
+  body: {
+    comment?: string;
+  };
+};
+export type PreviewLeaveApiResponse = /** status 200 OK */ LeaveImpact;
+export type PreviewLeaveApiArg = {
+  id: string;
+  startDate: string;
+  endDate: string;
+};
+export type RecordLeaveApiResponse =
+  /** status 200 OK */ LeaveApplication | /** status 201 Created */ LeaveApplication;
+export type RecordLeaveApiArg = {
+  id: string;
+  recordLeaveBody: RecordLeaveBody;
 };
 export type RequestSignInCodeApiResponse = /** status 200 OK */ EmptyResponse;
 export type RequestSignInCodeApiArg = {
@@ -450,6 +690,57 @@ export type ErrorBody = {
     [key: string]: string;
   };
 };
+export type Timesheet = {
+  id: string;
+  shiftId: string;
+  workerId: string;
+  start: string;
+  end: string;
+  breakMin: number;
+  km: number;
+  adjustmentReason: string | null;
+  /** Elapsed minutes less the break and the sleepover period */
+  workedMin: number;
+  hours: number;
+  sleepoverMin: number;
+  wakeUpMin: number;
+  crossesDaylightSavingChange: boolean;
+  /** A `draft` with a `reviewerComment` was sent back */
+  status: 'draft' | 'submitted' | 'approved';
+  reviewerName: string | null;
+  reviewerComment: string | null;
+  reviewedAt: string | null;
+  submittedAt: string | null;
+  updatedAt: string;
+};
+export type WorkedShift = {
+  id: string;
+  clientId: string;
+  client: ShiftClient;
+  workerId: string | null;
+  workerName: string | null;
+  start: string;
+  end: string;
+  tasks: string[];
+  notes: string;
+  status: 'open' | 'requested' | 'assigned' | 'in_progress' | 'completed' | 'cancelled';
+  version: number;
+  sleepoverStart: string | null;
+  sleepoverEnd: string | null;
+  seriesId: string | null;
+  clockInAt: string | null;
+  clockOutAt: string | null;
+  /** The caller's pending request for this shift */
+  ownRequestId: string | null;
+  /** The first clock event that an ended shift lacks */
+  missingClockKind: ('in' | 'out' | null) | ('in' | 'out' | null);
+  isReportSubmitted: boolean;
+  timesheet: Timesheet | null;
+};
+export type PastShiftPage = {
+  items: WorkedShift[];
+  nextCursor: string | null;
+};
 export type RecordFlag =
   | 'outside_radius'
   | 'low_accuracy'
@@ -484,6 +775,21 @@ export type ClockInput = {
   accuracyM?: number | null;
   isMockLocation?: boolean;
   outsideReason?: string | null;
+};
+export type ManualClockInput = {
+  kind: 'in' | 'out';
+  /** When the worker started or finished */
+  deviceAt: string;
+  reason: string;
+  clientTempId?: string;
+};
+export type ClockCorrectionRequest = {
+  shiftId: string;
+  createdAt: string;
+};
+export type ClockCorrectionInput = {
+  message?: string | null;
+  clientTempId?: string;
 };
 export type Note = {
   id: string;
@@ -636,6 +942,7 @@ export type Alert = {
     | 'request_rejected'
     | 'leave_approved'
     | 'leave_rejected'
+    | 'leave_cancelled'
     | 'timesheet_sent_back'
     | 'timesheet_reminder'
     | 'record_flagged'
@@ -704,7 +1011,47 @@ export type ReportInput = {
     reason?: string;
   }[];
 };
-export type Timesheet = {
+export type TimesheetInput = {
+  shiftId: string;
+  clientTempId?: string;
+  status: 'draft' | 'submitted';
+  start: string;
+  end: string;
+  breakMin?: number;
+  km?: number;
+  adjustmentReason?: string | null;
+};
+export type OwnTimesheetPage = {
+  items: WorkedShift[];
+  nextCursor: string | null;
+  /** For all dates */
+  toDoCount: number;
+  /** Of submitted and approved timesheets, whatever `status`; null without both dates */
+  totals: {
+    hours: number;
+    approvedHours: number;
+    submittedHours: number;
+    km: number;
+  } | null;
+};
+export type TimesheetConcern = 'flagged' | 'adjusted' | 'late_finish' | 'resubmitted';
+export type Report = {
+  id: string;
+  shiftId: string;
+  authorId: string;
+  tasksDone: string[];
+  mood: number | null;
+  mealsFluids: string;
+  medicationGiven: boolean | null;
+  medicationDetail: string;
+  summary: string;
+  handover: string;
+  wakeUps: WakeUp[];
+  status: 'draft' | 'submitted';
+  updatedAt: string;
+  submittedAt: string | null;
+};
+export type TimesheetDetail = {
   id: string;
   shiftId: string;
   workerId: string;
@@ -726,33 +1073,45 @@ export type Timesheet = {
   reviewedAt: string | null;
   submittedAt: string | null;
   updatedAt: string;
+  workerName: string;
+  clientName: string;
+  shiftStart: string;
+  shiftEnd: string;
+  clockInAt: string | null;
+  clockOutAt: string | null;
+  clockEvents: ClockEvent[];
+  /** The distinct flags of `clockEvents` */
+  flags: RecordFlag[];
+  /** Why "Approve all" leaves this timesheet out; empty for a worker */
+  concerns: TimesheetConcern[];
+  report: Report | null;
 };
-export type TimesheetInput = {
-  shiftId: string;
-  clientTempId?: string;
-  status: 'draft' | 'submitted';
-  start: string;
-  end: string;
-  breakMin?: number;
-  km?: number;
-  adjustmentReason?: string | null;
+export type TimesheetQueuePage = {
+  items: TimesheetDetail[];
+  nextCursor: string | null;
 };
-export type Report = {
-  id: string;
-  shiftId: string;
-  authorId: string;
-  tasksDone: string[];
-  mood: number | null;
-  mealsFluids: string;
-  medicationGiven: boolean | null;
-  medicationDetail: string;
-  summary: string;
-  handover: string;
-  wakeUps: WakeUp[];
-  status: 'draft' | 'submitted';
-  updatedAt: string;
-  submittedAt: string | null;
-} | null;
+export type TimesheetApprovalPreview = {
+  ids: string[];
+  count: number;
+  hours: number;
+  /** More timesheets qualify than one approval can take */
+  hasMore: boolean;
+};
+export type TimesheetApprovalResult = {
+  count: number;
+  hours: number;
+  /** Decided or changed since the preview */
+  skippedIds: string[];
+};
+export type TimesheetApprovalInput = {
+  ids: string[];
+};
+export type TimesheetReviewInput = {
+  decision: 'approved' | 'rejected';
+  comment?: string | null;
+  /** The status on the coordinator's screen. Any other current status answers 409 */
+  expectedStatus?: 'submitted' | 'approved';
+};
 export type Handover = {
   authorName: string;
   text: string;
@@ -783,8 +1142,8 @@ export type ShiftDetail = {
   clientAccessEndsAt: string | null;
   clockEvents: ClockEvent[];
   shiftNotes: Note[];
-  report: Report;
-  timesheet: Timesheet & (object | null);
+  report: Report | null;
+  timesheet: Timesheet | null;
   handovers: Handover[];
   cancellation: {
     at: string;
@@ -792,6 +1151,76 @@ export type ShiftDetail = {
     reason: string | null;
   } | null;
   isClockCorrectionRequested: boolean;
+};
+export type Absence = {
+  id: string;
+  workerId: string;
+  workerName: string;
+  startDate: string;
+  /** Inclusive */
+  endDate: string;
+  partialDay: boolean;
+  status: 'pending' | 'approved' | 'rejected' | 'withdrawn';
+};
+export type LeaveApplication = {
+  id: string;
+  workerId: string;
+  workerName: string;
+  startDate: string;
+  /** Inclusive */
+  endDate: string;
+  partialDay: boolean;
+  status: 'pending' | 'approved' | 'rejected' | 'withdrawn';
+  type: 'annual' | 'personal' | 'unpaid' | 'other';
+  hours: number | null;
+  /** Calendar days */
+  dayCount: number;
+  reason: string;
+  /** Status is withdrawn because a coordinator cancelled it */
+  isCancelled: boolean;
+  reviewerName: string | null;
+  reviewerComment: string | null;
+  reviewedAt: string | null;
+  createdAt: string;
+  /** Before a decision, the worker's shifts in the period that have not started. After approval, for a coordinator, the shifts that it reopened, as they are now */
+  affectedShifts: Shift[];
+  /** For a coordinator, the first 20 of other workers' pending and approved leave */
+  otherAbsences: Absence[];
+  otherAbsenceCount: number;
+};
+export type CreateLeaveBody = {
+  clientTempId?: string;
+  type: 'annual' | 'personal' | 'unpaid' | 'other';
+  startDate: string;
+  endDate: string;
+  partialDay?: boolean;
+  hours?: number | null;
+  reason?: string;
+};
+export type ReviewLeaveBody = {
+  decision: 'approved' | 'rejected';
+  comment?: string;
+  /** For partial-day leave, the affected shifts to reopen. Whole days reopen them all */
+  reopenShiftIds?: string[];
+};
+export type LeaveImpact = {
+  /** Before a decision, the worker's shifts in the period that have not started. After approval, for a coordinator, the shifts that it reopened, as they are now */
+  affectedShifts: Shift[];
+  /** For a coordinator, the first 20 of other workers' pending and approved leave */
+  otherAbsences: Absence[];
+  otherAbsenceCount: number;
+};
+export type RecordLeaveBody = {
+  clientTempId?: string;
+  type: 'annual' | 'personal' | 'unpaid' | 'other';
+  startDate: string;
+  endDate: string;
+  partialDay?: boolean;
+  hours?: number | null;
+  reason?: string;
+  comment?: string;
+  /** For partial-day leave, the affected shifts to reopen. Whole days reopen them all */
+  reopenShiftIds?: string[];
 };
 export type Organization = {
   id: string;
@@ -846,6 +1275,8 @@ export type SsoLinkInput = {
 };
 export const {
   useRecordClockEventMutation,
+  useRecordManualClockEventMutation,
+  useRequestClockCorrectionMutation,
   useCreateNoteMutation,
   useCreateIncidentMutation,
   useReviewIncidentMutation,
@@ -859,6 +1290,13 @@ export const {
   useSaveAvailabilityMutation,
   useSaveReportMutation,
   useSaveTimesheetMutation,
+  useApproveTimesheetsMutation,
+  useReviewTimesheetMutation,
+  useCreateLeaveMutation,
+  useWithdrawLeaveMutation,
+  useReviewLeaveMutation,
+  useCancelLeaveMutation,
+  useRecordLeaveMutation,
   useRequestSignInCodeMutation,
   useVerifySignInCodeMutation,
   useSignOutMutation,
