@@ -22,6 +22,9 @@ export function validateRequiredText(
   return isBlank(text) ? blankMessage : validateTextLength(text, maxLength);
 }
 
+// Unicode has no decomposition for a letter with a stroke.
+const BASE_LETTERS: Record<string, string> = { đ: 'd', ł: 'l', ø: 'o' };
+
 /** Removes case, accents and repeated spaces, so that a search for "zoe" matches "Zoë". */
 export function normalizeSearchText(text: string): string {
   return text
@@ -30,7 +33,8 @@ export function normalizeSearchText(text: string): string {
     .replace(/\u2019/g, "'")
     .replace(/\s+/g, ' ')
     .trim()
-    .toLowerCase();
+    .toLowerCase()
+    .replace(/[đłø]/g, (letter) => BASE_LETTERS[letter] ?? letter);
 }
 
 /** Formats a count with its noun: "1 shift", "3 shifts". */

@@ -39,6 +39,8 @@ function getOffsetMs(epochMs: number, timeZone: string): number {
 }
 
 export function isValidTimeZone(timeZone: string): boolean {
+  // Intl also accepts fixed offsets and abbreviations, and its "EST" is in America.
+  if (timeZone !== 'UTC' && !timeZone.includes('/')) return false;
   try {
     getFormatter(timeZone);
     return true;

@@ -25,8 +25,11 @@ function isSupportedYear(value: string): boolean {
 }
 
 /** ISO 8601 with any offset on input; normalised to UTC. */
-export const instantSchema = z.iso
-  .datetime({ offset: true, error: 'Enter a valid date and time.' })
+export const instantSchema = z
+  .string()
+  // ISO 8601 allows a time without seconds, which the datetime check refuses.
+  .overwrite((value) => value.replace(/(T\d\d:\d\d)(?=[Z+-])/, '$1:00'))
+  .check(z.iso.datetime({ offset: true, error: 'Enter a valid date and time.' }))
   .refine(isSupportedYear, 'Enter a valid date and time.')
   .transform((value) => new Date(value).toISOString());
 
