@@ -4,7 +4,9 @@ export const ASSIGNMENT_FINDING_CODES = [
   'shift_overlap',
   'on_leave',
   'screening_expired',
+  'shift_ended',
   // Warnings, which only inform.
+  'former_worker',
   'marked_unavailable',
   'credential_expired',
   'short_shift',

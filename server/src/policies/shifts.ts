@@ -77,3 +77,16 @@ export function toShift(listing: ShiftListing, caller: Caller, now: Instant): Sh
     },
   };
 }
+
+/** Loads a shift of the organization. It does not check whether the caller may see it. */
+export function requireShift(
+  { database, organization }: RequestContext,
+  shiftId: string,
+): ShiftRow {
+  return requireRecord(findShift(database, organization.id, shiftId));
+}
+
+/** Loads a visible shift in the form of a response. */
+export function readShift(context: RequestContext, shiftId: string): Shift {
+  return toShift(requireVisibleShift(context, shiftId), context.caller, context.clock.now());
+}

@@ -1,7 +1,8 @@
-import { and, eq, gt, lt, sql } from 'drizzle-orm';
+import { and, eq, gt, lt, ne, sql } from 'drizzle-orm';
 import type { Database } from '../database/connection.ts';
 import { createRowPlaceholders, definePreparedQuery } from '../database/prepared-query.ts';
 import { shifts, type ShiftRow } from '../database/schema/shifts.ts';
+import { timesheets } from '../database/schema/timesheets.ts';
 import type { Instant } from '../domain/instant.ts';
 
 export type NewShift = Omit<typeof shifts.$inferInsert, 'orgId'>;
@@ -55,4 +56,20 @@ export function listUnstartedShifts(
     )
     .orderBy(shifts.start, shifts.id)
     .all();
+}
+
+/** Whether the shift has a submitted or approved timesheet. */
+export function hasLockedTimesheet(database: Database, orgId: string, shiftId: string): boolean {
+  const timesheet = database
+    .select({ id: timesheets.id })
+    .from(timesheets)
+    .where(
+      and(
+        eq(timesheets.orgId, orgId),
+        eq(timesheets.shiftId, shiftId),
+        ne(timesheets.status, 'draft'),
+      ),
+    )
+    .get();
+  return timesheet !== undefined;
 }

@@ -13,6 +13,9 @@ import { photoRoutes } from './photos.ts';
 import { pastShiftRoutes } from './past-shifts.ts';
 import { reportRoutes } from './reports.ts';
 import { rosterRoutes } from './roster.ts';
+import { shiftCoverRoutes } from './shift-cover.ts';
+import { shiftEditingRoutes } from './shift-editing.ts';
+import { shiftRequestRoutes } from './shift-requests.ts';
 import { ssoRoutes } from './sso.ts';
 import { shiftDetailRoutes } from './shift-detail.ts';
 import { timesheetRoutes } from './timesheets.ts';
@@ -22,6 +25,9 @@ export const routes: Route[] = [
   ...rosterRoutes,
   ...pastShiftRoutes,
   ...clockEventRoutes,
+  ...shiftEditingRoutes,
+  ...shiftRequestRoutes,
+  ...shiftCoverRoutes,
   ...clockCorrectionRoutes,
   ...noteRoutes,
   ...incidentRoutes,

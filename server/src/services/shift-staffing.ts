@@ -155,3 +155,16 @@ export function cancelShifts(
   );
   return cancelledShifts;
 }
+
+/** Ends the requests of a shift that now has a worker: theirs is approved and the rest rejected. */
+export function settleRequests(
+  context: OrganizationContext,
+  shift: ShiftRow,
+  comment?: string,
+): void {
+  const ownRequest = listPendingRequests(context.database, shift.orgId, shift.id).find(
+    ({ workerId }) => workerId === shift.workerId,
+  );
+  if (ownRequest) closeRequest(context, ownRequest, 'approved', comment);
+  rejectPendingRequests(context, [shift], 'The shift went to another worker.');
+}

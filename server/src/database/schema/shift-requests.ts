@@ -33,6 +33,10 @@ export const shiftRequests = sqliteTable(
     index('shift_requests_shift').on(table.shiftId),
     index('shift_requests_queue').on(table.orgId, table.status, table.createdAt, table.id),
     index('shift_requests_worker').on(table.workerId, table.status, table.createdAt, table.id),
+    index('shift_requests_worker_history').on(table.workerId, table.createdAt, table.id),
+    index('shift_requests_decided')
+      .on(table.orgId, table.reviewedAt, table.id)
+      .where(sql`status <> 'pending'`),
     check('shift_requests_status_value', isOneOf(table.status, APPLICATION_STATUSES)),
   ],
 );

@@ -57,6 +57,9 @@ export const shifts = sqliteTable(
     index('shifts_unfilled')
       .on(table.orgId, table.start, table.id)
       .where(sql`status in ('open', 'requested')`),
+    index('shifts_completed_by_client')
+      .on(table.clientId, table.workerId, table.orgId)
+      .where(sql`status = 'completed'`),
     index('shifts_clocked_in')
       .on(table.orgId, table.workerId)
       .where(sql`clock_in_at is not null and clock_out_at is null`),

@@ -1,0 +1,293 @@
+import { describe, expect, it } from 'vitest';
+import { buildClockBody, createProvider } from './support/factories.ts';
+import { buildTimes, setUpStaffing } from './support/staffing.ts';
+
+const TUESDAY = buildTimes(12, '09:00', '13:00');
+
+describe('POST /shifts', () => {
+  it('creates an open shift without a worker', async () => {
+    const { coordinator, client } = await setUpStaffing();
+
+    const response = await coordinator.api.post('/shifts', {
+      clientId: client.id,
+      ...TUESDAY,
+      tasks: [' Lunch '],
+    });
+
+    expect(response.body).toMatchObject({ status: 'open', version: 1, tasks: ['Lunch'] });
+  });
+
+  it('assigns the client to a worker who is given a shift', async () => {
+    const { coordinator, client, otherWorker } = await setUpStaffing();
+
+    await coordinator.api.post('/shifts', {
+      clientId: client.id,
+      workerId: otherWorker.id,
+      ...TUESDAY,
+    });
+
+    await otherWorker.api.get(`/clients/${client.id}`).expect(200);
+  });
+
+  it('alerts the assigned worker', async () => {
+    const { coordinator, client, worker, listAlerts } = await setUpStaffing();
+
+    await coordinator.api.post('/shifts', { clientId: client.id, workerId: worker.id, ...TUESDAY });
+
+    expect(listAlerts(worker)).toMatchObject([
+      { kind: 'shift_assigned', body: 'Tue 12 Jan, 9:00 am – 1:00 pm.' },
+    ]);
+  });
+
+  it('refuses an overlap with a 48-hour shift from the previous week', async () => {
+    const { coordinator, client, worker, createShift } = await setUpStaffing();
+    createShift(buildTimes(10, '10:00', '10:00', 12));
+
+    const response = await coordinator.api
+      .post('/shifts', { clientId: client.id, workerId: worker.id, ...TUESDAY })
+      .expect(422);
+
+    expect(response.body.message).toBe(
+      "This worker isn't free for this shift. With Jack W., 10:00 am – Tue 10:00 am.",
+    );
+  });
+
+  it('ignores an overlap with a cancelled shift', async () => {
+    const { coordinator, client, worker, createShift } = await setUpStaffing();
+    createShift({ ...TUESDAY, status: 'cancelled' });
+
+    await coordinator.api
+      .post('/shifts', { clientId: client.id, workerId: worker.id, ...TUESDAY })
+      .expect(201);
+  });
+
+  it.each([{ active: false }, { role: 'coordinator' as const }])(
+    'refuses a user with %o',
+    async (values) => {
+      const { coordinator, client, createUser } = await setUpStaffing();
+
+      const response = await coordinator.api.post('/shifts', {
+        clientId: client.id,
+        workerId: createUser(values).id,
+        ...TUESDAY,
+      });
+
+      expect(response.body.code).toBe('worker_inactive');
+    },
+  );
+
+  it('refuses an inactive client', async () => {
+    const { coordinator, createClient } = await setUpStaffing();
+
+    const response = await coordinator.api.post('/shifts', {
+      clientId: createClient({ active: false }).id,
+      ...TUESDAY,
+    });
+
+    expect(response.body.code).toBe('client_inactive');
+  });
+
+  it("refuses another organization's worker", async () => {
+    const { server, coordinator, client } = await setUpStaffing();
+    const workerId = createProvider(server).worker.id;
+
+    await coordinator.api
+      .post('/shifts', { clientId: client.id, workerId, ...TUESDAY })
+      .expect(403);
+  });
+});
+
+describe('PATCH /shifts/:id', () => {
+  it('answers a stale version with 409', async () => {
+    const { coordinator, createShift } = await setUpStaffing();
+    const { id } = createShift();
+    await coordinator.api.patch(`/shifts/${id}`, { version: 1, notes: 'Side gate.' }).expect(200);
+
+    const response = await coordinator.api
+      .patch(`/shifts/${id}`, { version: 1, notes: 'Ring.' })
+      .expect(409);
+
+    expect(response.body.code).toBe('stale_version');
+  });
+
+  it('alerts the worker to new times', async () => {
+    const { coordinator, worker, createShift, listAlerts } = await setUpStaffing();
+
+    await coordinator.api.patch(`/shifts/${createShift().id}`, {
+      version: 1,
+      ...buildTimes(11, '10:00', '14:00'),
+    });
+
+    expect(listAlerts(worker)).toMatchObject([
+      { kind: 'shift_changed', body: 'Mon 11 Jan, 10:00 am – 2:00 pm.' },
+    ]);
+  });
+
+  it('refuses new times during approved leave', async () => {
+    const { coordinator, createShift, createLeave } = await setUpStaffing();
+    createLeave();
+
+    const response = await coordinator.api.patch(`/shifts/${createShift().id}`, {
+      version: 1,
+      ...TUESDAY,
+    });
+
+    expect(response.body.code).toBe('on_leave');
+  });
+
+  it('refuses new times that leave the sleepover outside the shift', async () => {
+    const { coordinator, createShift } = await setUpStaffing();
+    const { start: sleepoverStart, end: sleepoverEnd } = buildTimes(12, '22:00', '06:00', 13);
+    const { id } = createShift({
+      ...buildTimes(12, '18:00', '08:00', 13),
+      sleepoverStart,
+      sleepoverEnd,
+    });
+
+    const response = await coordinator.api.patch(`/shifts/${id}`, {
+      version: 1,
+      end: '2027-01-13T05:00:00+11:00',
+    });
+
+    expect(response.body.fieldErrors).toEqual({
+      sleepoverEnd: 'The sleepover must end during the shift.',
+    });
+  });
+
+  it('alerts both workers of a reassigned shift', async () => {
+    const { coordinator, worker, otherWorker, createShift, listAlerts } = await setUpStaffing();
+
+    await coordinator.api.patch(`/shifts/${createShift().id}`, {
+      version: 1,
+      workerId: otherWorker.id,
+    });
+
+    expect([listAlerts(worker), listAlerts(otherWorker)]).toMatchObject([
+      [{ kind: 'shift_unassigned' }],
+      [{ kind: 'shift_assigned' }],
+    ]);
+  });
+
+  it('reopens the shift for a null workerId', async () => {
+    const { coordinator, createShift } = await setUpStaffing();
+
+    const response = await coordinator.api.patch(`/shifts/${createShift().id}`, {
+      version: 1,
+      workerId: null,
+    });
+
+    expect(response.body).toMatchObject({ status: 'open', workerId: null, version: 2 });
+  });
+
+  it('rejects pending requests on a direct assignment', async () => {
+    const { coordinator, worker, otherWorker, createOpenShift, listAlerts } = await setUpStaffing();
+    const { id } = createOpenShift();
+    await otherWorker.api.post(`/shifts/${id}/requests`, {});
+
+    await coordinator.api.patch(`/shifts/${id}`, { version: 2, workerId: worker.id });
+
+    expect(listAlerts(otherWorker)).toMatchObject([{ kind: 'request_rejected' }]);
+  });
+
+  it('keeps the worker after a clock-in', async () => {
+    const { coordinator, worker, createShift } = await setUpStaffing();
+    const { id } = createShift();
+    await worker.api.post(`/shifts/${id}/clock`, buildClockBody());
+
+    const response = await coordinator.api.patch(`/shifts/${id}`, { version: 2, workerId: null });
+
+    expect(response.body.code).toBe('shift_clocked');
+  });
+
+  it('keeps the version when nothing differs', async () => {
+    const { coordinator, worker, createShift } = await setUpStaffing();
+
+    const response = await coordinator.api.patch(`/shifts/${createShift().id}`, {
+      version: 1,
+      workerId: worker.id,
+    });
+
+    expect(response.body.version).toBe(1);
+  });
+});
+
+describe('POST /shifts/:id/cancel', () => {
+  it('records who cancelled, when and why', async () => {
+    const { coordinator, createShift, getShift } = await setUpStaffing();
+    const { id } = createShift();
+
+    await coordinator.api.post(`/shifts/${id}/cancel`, { version: 1, reason: 'Family is away.' });
+
+    expect(getShift(id)).toMatchObject({
+      status: 'cancelled',
+      cancelledById: coordinator.id,
+      cancelledAt: '2027-01-10T21:50:00.000Z',
+      cancelReason: 'Family is away.',
+    });
+  });
+
+  it('tells a requesting worker without giving the reason', async () => {
+    const { coordinator, otherWorker, createOpenShift, listAlerts } = await setUpStaffing();
+    const { id } = createOpenShift();
+    await otherWorker.api.post(`/shifts/${id}/requests`, {});
+
+    await coordinator.api.post(`/shifts/${id}/cancel`, { version: 2, reason: 'Jack is unwell.' });
+
+    expect(listAlerts(otherWorker)).toMatchObject([
+      { body: 'Tue 12 Jan, 9:00 am – 1:00 pm. The shift was cancelled.' },
+    ]);
+  });
+
+  it('refuses a completed shift', async () => {
+    const { coordinator, createShift } = await setUpStaffing();
+    const { id } = createShift({ status: 'completed' });
+
+    await coordinator.api
+      .post(`/shifts/${id}/cancel`, { version: 1, reason: 'Error.' })
+      .expect(409);
+  });
+
+  it('requires a reason', async () => {
+    const { coordinator, createShift } = await setUpStaffing();
+
+    const response = await coordinator.api.post(`/shifts/${createShift().id}/cancel`, {
+      version: 1,
+      reason: ' ',
+    });
+
+    expect(response.body.fieldErrors).toEqual({ reason: 'Say why the shift is cancelled.' });
+  });
+});
+
+describe('POST /shifts/check', () => {
+  it('reports warnings and a new client assignment', async () => {
+    const { coordinator, client, otherWorker } = await setUpStaffing();
+
+    const response = await coordinator.api.post('/shifts/check', {
+      clientId: client.id,
+      workerId: otherWorker.id,
+      ...buildTimes(12, '09:00', '10:00'),
+    });
+
+    expect(response.body).toEqual({
+      violations: [],
+      warnings: [{ code: 'short_shift', message: 'Shift under 2 h' }],
+      weekHours: 0,
+      createsAssignment: true,
+    });
+  });
+
+  it('does not compare an edited shift with its stored times', async () => {
+    const { coordinator, client, worker, createShift } = await setUpStaffing();
+    const shiftId = createShift(TUESDAY).id;
+
+    const response = await coordinator.api.post('/shifts/check', {
+      shiftId,
+      clientId: client.id,
+      workerId: worker.id,
+      ...TUESDAY,
+    });
+
+    expect(response.body.violations).toEqual([]);
+  });
+});
