@@ -1,5 +1,7 @@
 import { alertExpiringCredentials } from '../services/credential-alerts.ts';
 import { sendIncidentDeadlineAlerts } from '../services/reportable-incidents.ts';
+import { sendQueuedEmails } from '../services/email-sending.ts';
+import { createShiftReminders } from '../services/shift-reminders.ts';
 import { deleteExpiredSignInData } from '../services/sign-in.ts';
 import { runForEachOrganization, type Job } from './job.ts';
 
@@ -15,5 +17,11 @@ export const jobs: Job[] = [
     name: 'send-incident-deadline-alerts',
     schedule: '* * * * *',
     run: (context) => runForEachOrganization(context, sendIncidentDeadlineAlerts),
+  },
+  { name: 'send-queued-emails', schedule: '*/2 * * * * *', run: sendQueuedEmails },
+  {
+    name: 'create-shift-reminders',
+    schedule: '* * * * *',
+    run: (context) => runForEachOrganization(context, createShiftReminders),
   },
 ];

@@ -1,3 +1,4 @@
+import { eq } from 'drizzle-orm';
 import type { Database } from '../database/connection.ts';
 import { organizations, type OrganizationRow } from '../database/schema/organizations.ts';
 
@@ -10,4 +11,12 @@ export function insertOrganization(
 
 export function listOrganizations(database: Database): OrganizationRow[] {
   return database.select().from(organizations).all();
+}
+
+export function updateOrganizationRow(
+  database: Database,
+  orgId: string,
+  changes: Partial<OrganizationRow>,
+): void {
+  database.update(organizations).set(changes).where(eq(organizations.id, orgId)).run();
 }

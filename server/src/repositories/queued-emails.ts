@@ -1,7 +1,8 @@
-import { sql } from 'drizzle-orm';
+import { desc, eq, lte, sql } from 'drizzle-orm';
 import type { Database } from '../database/connection.ts';
 import { createRowPlaceholders, definePreparedQuery } from '../database/prepared-query.ts';
 import { queuedEmails, type QueuedEmailRow } from '../database/schema/queued-emails.ts';
+import type { Instant } from '../domain/instant.ts';
 
 const getInsertQuery = definePreparedQuery((database) =>
   database
@@ -16,4 +17,29 @@ export function insertQueuedEmail(
   email: Omit<QueuedEmailRow, 'id' | 'orgId'>,
 ): void {
   getInsertQuery(database).run({ ...email, orgId });
+}
+
+// The sending job serves every organization, so the queries below take no orgId.
+
+/** Urgent emails come first, so that a bulk invitation does not delay them. */
+export function listDueEmails(database: Database, now: Instant, limit: number): QueuedEmailRow[] {
+  return database
+    .select()
+    .from(queuedEmails)
+    .where(lte(queuedEmails.nextAttemptAt, now))
+    .orderBy(desc(queuedEmails.isUrgent), queuedEmails.nextAttemptAt, queuedEmails.id)
+    .limit(limit)
+    .all();
+}
+
+export function updateQueuedEmail(
+  database: Database,
+  emailId: number,
+  changes: Pick<QueuedEmailRow, 'attemptCount' | 'nextAttemptAt'>,
+): void {
+  database.update(queuedEmails).set(changes).where(eq(queuedEmails.id, emailId)).run();
+}
+
+export function deleteQueuedEmail(database: Database, emailId: number): void {
+  database.delete(queuedEmails).where(eq(queuedEmails.id, emailId)).run();
 }

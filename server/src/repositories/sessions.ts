@@ -1,5 +1,5 @@
 // Sign-in resolves the organization, so these queries take no orgId.
-import { and, eq, lte, sql, type SQL } from 'drizzle-orm';
+import { and, eq, lte, ne, sql, type SQL } from 'drizzle-orm';
 import type { Caller, OrganizationSettings } from '../context.ts';
 import type { Database } from '../database/connection.ts';
 import { definePreparedQuery } from '../database/prepared-query.ts';
@@ -81,4 +81,16 @@ export function deleteSession(database: Database, tokenHash: string): void {
 
 export function deleteIdleSessions(database: Database, lastUsedUntil: Instant): void {
   database.delete(sessions).where(lte(sessions.lastUsedAt, lastUsedUntil)).run();
+}
+
+export function deleteUserSessions(
+  database: Database,
+  userId: string,
+  exceptTokenHash?: string,
+): void {
+  const isRevoked = exceptTokenHash ? ne(sessions.tokenHash, exceptTokenHash) : undefined;
+  database
+    .delete(sessions)
+    .where(and(eq(sessions.userId, userId), isRevoked))
+    .run();
 }

@@ -1,5 +1,11 @@
 import type { Route } from '../http/route.ts';
 import { authRoutes } from './auth.ts';
+import { userRoutes } from './users.ts';
+import { settingsRoutes } from './settings.ts';
+import { homeRoutes } from './home.ts';
+import { clientRoutes } from './clients.ts';
+import { assignmentRoutes } from './assignments.ts';
+import { alertRoutes } from './alerts.ts';
 import { clockCorrectionRoutes } from './clock-corrections.ts';
 import { clockEventRoutes } from './clock-events.ts';
 import { credentialRoutes } from './credentials.ts';
@@ -39,6 +45,12 @@ export const routes: Route[] = [
   ...timesheetRoutes,
   ...shiftDetailRoutes,
   ...leaveRoutes,
+  ...alertRoutes,
+  ...assignmentRoutes,
+  ...clientRoutes,
+  ...homeRoutes,
+  ...settingsRoutes,
+  ...userRoutes,
   ...authRoutes,
   ...ssoRoutes,
   ...healthRoutes,

@@ -51,6 +51,7 @@ function deliverAlert(
     enqueueEmail(context, {
       to: recipient.email,
       subject: content.title,
+      isUrgent: content.isUrgent,
       text: `${content.title}.\n\nOpen Alongside to see the details.\n\n${organization.name}`,
     });
   }

@@ -11,6 +11,7 @@ export const queuedEmails = sqliteTable(
     recipient: text().notNull(),
     subject: text().notNull(),
     body: text().notNull(),
+    isUrgent: integer({ mode: 'boolean' }).notNull().default(false),
     attemptCount: integer().notNull().default(0),
     nextAttemptAt: text().notNull(),
     createdAt: text().notNull(),
