@@ -16,6 +16,13 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
+    createShift: build.mutation<CreateShiftApiResponse, CreateShiftApiArg>({
+      query: (queryArg) => ({
+        url: `/shifts`,
+        method: 'POST',
+        body: queryArg.shiftInput,
+      }),
+    }),
     listPastShifts: build.query<ListPastShiftsApiResponse, ListPastShiftsApiArg>({
       query: (queryArg) => ({
         url: `/shifts/past`,
@@ -33,6 +40,106 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/shifts/${encodeURIComponent(String(queryArg.id))}/clock`,
         method: 'POST',
         body: queryArg.clockInput,
+      }),
+    }),
+    checkShift: build.query<CheckShiftApiResponse, CheckShiftApiArg>({
+      query: (queryArg) => ({
+        url: `/shifts/check`,
+        method: 'POST',
+        body: queryArg.shiftCheckInput,
+      }),
+    }),
+    updateShift: build.mutation<UpdateShiftApiResponse, UpdateShiftApiArg>({
+      query: (queryArg) => ({
+        url: `/shifts/${encodeURIComponent(String(queryArg.id))}`,
+        method: 'PATCH',
+        body: queryArg.shiftPatch,
+      }),
+    }),
+    getShift: build.query<GetShiftApiResponse, GetShiftApiArg>({
+      query: (queryArg) => ({
+        url: `/shifts/${encodeURIComponent(String(queryArg.id))}`,
+      }),
+    }),
+    cancelShift: build.mutation<CancelShiftApiResponse, CancelShiftApiArg>({
+      query: (queryArg) => ({
+        url: `/shifts/${encodeURIComponent(String(queryArg.id))}/cancel`,
+        method: 'POST',
+        body: queryArg.body,
+      }),
+    }),
+    createShiftRequest: build.mutation<CreateShiftRequestApiResponse, CreateShiftRequestApiArg>({
+      query: (queryArg) => ({
+        url: `/shifts/${encodeURIComponent(String(queryArg.id))}/requests`,
+        method: 'POST',
+        body: queryArg.body,
+      }),
+    }),
+    listShiftRequests: build.query<ListShiftRequestsApiResponse, ListShiftRequestsApiArg>({
+      query: (queryArg) => ({
+        url: `/requests`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+          status: queryArg.status,
+          shiftId: queryArg.shiftId,
+        },
+      }),
+    }),
+    listRequestEligibility: build.query<
+      ListRequestEligibilityApiResponse,
+      ListRequestEligibilityApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/requests/eligibility`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+          from: queryArg['from'],
+          to: queryArg.to,
+        },
+      }),
+    }),
+    withdrawShiftRequest: build.mutation<
+      WithdrawShiftRequestApiResponse,
+      WithdrawShiftRequestApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/requests/${encodeURIComponent(String(queryArg.id))}/withdraw`,
+        method: 'POST',
+      }),
+    }),
+    reviewShiftRequest: build.mutation<ReviewShiftRequestApiResponse, ReviewShiftRequestApiArg>({
+      query: (queryArg) => ({
+        url: `/requests/${encodeURIComponent(String(queryArg.id))}/review`,
+        method: 'POST',
+        body: queryArg.body,
+      }),
+    }),
+    releaseShift: build.mutation<ReleaseShiftApiResponse, ReleaseShiftApiArg>({
+      query: (queryArg) => ({
+        url: `/shifts/${encodeURIComponent(String(queryArg.id))}/release`,
+        method: 'POST',
+        body: queryArg.body,
+      }),
+    }),
+    listShiftCandidates: build.query<ListShiftCandidatesApiResponse, ListShiftCandidatesApiArg>({
+      query: (queryArg) => ({
+        url: `/shifts/${encodeURIComponent(String(queryArg.id))}/candidates`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+          search: queryArg.search,
+        },
+      }),
+    }),
+    alertAvailableWorkers: build.mutation<
+      AlertAvailableWorkersApiResponse,
+      AlertAvailableWorkersApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/shifts/${encodeURIComponent(String(queryArg.id))}/alert-workers`,
+        method: 'POST',
       }),
     }),
     recordManualClockEvent: build.mutation<
@@ -247,11 +354,6 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.timesheetReviewInput,
       }),
     }),
-    getShift: build.query<GetShiftApiResponse, GetShiftApiArg>({
-      query: (queryArg) => ({
-        url: `/shifts/${encodeURIComponent(String(queryArg.id))}`,
-      }),
-    }),
     createLeave: build.mutation<CreateLeaveApiResponse, CreateLeaveApiArg>({
       query: (queryArg) => ({
         url: `/leave`,
@@ -311,6 +413,176 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.recordLeaveBody,
       }),
     }),
+    listAlerts: build.query<ListAlertsApiResponse, ListAlertsApiArg>({
+      query: (queryArg) => ({
+        url: `/alerts`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+          unread: queryArg.unread,
+        },
+      }),
+    }),
+    getUnreadAlertCount: build.query<GetUnreadAlertCountApiResponse, GetUnreadAlertCountApiArg>({
+      query: () => ({ url: `/alerts/unread-count` }),
+    }),
+    markAllAlertsRead: build.mutation<MarkAllAlertsReadApiResponse, MarkAllAlertsReadApiArg>({
+      query: () => ({ url: `/alerts/read-all`, method: 'POST' }),
+    }),
+    markAlertRead: build.mutation<MarkAlertReadApiResponse, MarkAlertReadApiArg>({
+      query: (queryArg) => ({
+        url: `/alerts/${encodeURIComponent(String(queryArg.id))}/read`,
+        method: 'POST',
+      }),
+    }),
+    createBroadcast: build.mutation<CreateBroadcastApiResponse, CreateBroadcastApiArg>({
+      query: (queryArg) => ({
+        url: `/broadcasts`,
+        method: 'POST',
+        body: queryArg.broadcastInput,
+      }),
+    }),
+    createAssignment: build.mutation<CreateAssignmentApiResponse, CreateAssignmentApiArg>({
+      query: (queryArg) => ({
+        url: `/assignments`,
+        method: 'POST',
+        body: queryArg.body,
+      }),
+    }),
+    listAssignments: build.query<ListAssignmentsApiResponse, ListAssignmentsApiArg>({
+      query: (queryArg) => ({
+        url: `/assignments`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+          workerId: queryArg.workerId,
+          clientId: queryArg.clientId,
+        },
+      }),
+    }),
+    endAssignment: build.mutation<EndAssignmentApiResponse, EndAssignmentApiArg>({
+      query: (queryArg) => ({
+        url: `/assignments/end`,
+        method: 'POST',
+        body: queryArg.body,
+      }),
+    }),
+    countFutureShifts: build.query<CountFutureShiftsApiResponse, CountFutureShiftsApiArg>({
+      query: (queryArg) => ({
+        url: `/future-shifts/count`,
+        params: {
+          workerId: queryArg.workerId,
+          clientId: queryArg.clientId,
+        },
+      }),
+    }),
+    createClient: build.mutation<CreateClientApiResponse, CreateClientApiArg>({
+      query: (queryArg) => ({
+        url: `/clients`,
+        method: 'POST',
+        body: queryArg.clientInput,
+      }),
+    }),
+    listClients: build.query<ListClientsApiResponse, ListClientsApiArg>({
+      query: (queryArg) => ({
+        url: `/clients`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+          search: queryArg.search,
+          active: queryArg.active,
+        },
+      }),
+    }),
+    getClient: build.query<GetClientApiResponse, GetClientApiArg>({
+      query: (queryArg) => ({
+        url: `/clients/${encodeURIComponent(String(queryArg.id))}`,
+      }),
+    }),
+    updateClient: build.mutation<UpdateClientApiResponse, UpdateClientApiArg>({
+      query: (queryArg) => ({
+        url: `/clients/${encodeURIComponent(String(queryArg.id))}`,
+        method: 'PATCH',
+        body: queryArg.clientChanges,
+      }),
+    }),
+    listClientTimeline: build.query<ListClientTimelineApiResponse, ListClientTimelineApiArg>({
+      query: (queryArg) => ({
+        url: `/clients/${encodeURIComponent(String(queryArg.id))}/timeline`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    getCoordinatorHome: build.query<GetCoordinatorHomeApiResponse, GetCoordinatorHomeApiArg>({
+      query: () => ({ url: `/home` }),
+    }),
+    listHomeShifts: build.query<ListHomeShiftsApiResponse, ListHomeShiftsApiArg>({
+      query: (queryArg) => ({
+        url: `/home/shifts`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+          group: queryArg.group,
+        },
+      }),
+    }),
+    updateCurrentUser: build.mutation<UpdateCurrentUserApiResponse, UpdateCurrentUserApiArg>({
+      query: (queryArg) => ({
+        url: `/me`,
+        method: 'PATCH',
+        body: queryArg.body,
+      }),
+    }),
+    getCurrentUser: build.query<GetCurrentUserApiResponse, GetCurrentUserApiArg>({
+      query: () => ({ url: `/me` }),
+    }),
+    updateOrganization: build.mutation<UpdateOrganizationApiResponse, UpdateOrganizationApiArg>({
+      query: (queryArg) => ({
+        url: `/organization`,
+        method: 'PATCH',
+        body: queryArg.organizationChanges,
+      }),
+    }),
+    createUser: build.mutation<CreateUserApiResponse, CreateUserApiArg>({
+      query: (queryArg) => ({
+        url: `/users`,
+        method: 'POST',
+        body: queryArg.userInput,
+      }),
+    }),
+    listUsers: build.query<ListUsersApiResponse, ListUsersApiArg>({
+      query: (queryArg) => ({
+        url: `/users`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+          search: queryArg.search,
+          role: queryArg.role,
+          active: queryArg.active,
+          expiring: queryArg.expiring,
+        },
+      }),
+    }),
+    getUser: build.query<GetUserApiResponse, GetUserApiArg>({
+      query: (queryArg) => ({
+        url: `/users/${encodeURIComponent(String(queryArg.id))}`,
+      }),
+    }),
+    updateUser: build.mutation<UpdateUserApiResponse, UpdateUserApiArg>({
+      query: (queryArg) => ({
+        url: `/users/${encodeURIComponent(String(queryArg.id))}`,
+        method: 'PATCH',
+        body: queryArg.userChanges,
+      }),
+    }),
+    resendInvitation: build.mutation<ResendInvitationApiResponse, ResendInvitationApiArg>({
+      query: (queryArg) => ({
+        url: `/users/${encodeURIComponent(String(queryArg.id))}/invitation`,
+        method: 'POST',
+      }),
+    }),
     requestSignInCode: build.mutation<RequestSignInCodeApiResponse, RequestSignInCodeApiArg>({
       query: (queryArg) => ({
         url: `/auth/code`,
@@ -327,9 +599,6 @@ const injectedRtkApi = api.injectEndpoints({
     }),
     signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
       query: () => ({ url: `/auth/sign-out`, method: 'POST' }),
-    }),
-    getCurrentUser: build.query<GetCurrentUserApiResponse, GetCurrentUserApiArg>({
-      query: () => ({ url: `/me` }),
     }),
     startSso: build.mutation<StartSsoApiResponse, StartSsoApiArg>({
       query: (queryArg) => ({
@@ -381,6 +650,10 @@ export type ListShiftsApiArg = {
   clientId?: string;
   status?: 'open' | 'requested' | 'assigned' | 'in_progress' | 'completed' | 'cancelled';
 };
+export type CreateShiftApiResponse = /** status 200 OK */ Shift | /** status 201 Created */ Shift;
+export type CreateShiftApiArg = {
+  shiftInput: ShiftInput;
+};
 export type ListPastShiftsApiResponse = /** status 200 OK */ PastShiftPage;
 export type ListPastShiftsApiArg = {
   cursor?: string;
@@ -396,6 +669,87 @@ export type RecordClockEventApiResponse =
 export type RecordClockEventApiArg = {
   id: string;
   clockInput: ClockInput;
+};
+export type CheckShiftApiResponse = /** status 200 OK */ AssignmentCheck;
+export type CheckShiftApiArg = {
+  shiftCheckInput: ShiftCheckInput;
+};
+export type UpdateShiftApiResponse = /** status 200 OK */ Shift;
+export type UpdateShiftApiArg = {
+  id: string;
+  shiftPatch: ShiftPatch;
+};
+export type GetShiftApiResponse = /** status 200 OK */ ShiftDetail;
+export type GetShiftApiArg = {
+  id: string;
+};
+export type CancelShiftApiResponse = /** status 200 OK */ Shift;
+export type CancelShiftApiArg = {
+  id: string;
+  body: {
+    reason: string;
+    version: number;
+  };
+};
+export type CreateShiftRequestApiResponse =
+  /** status 200 OK */ ShiftRequest | /** status 201 Created */ ShiftRequest;
+export type CreateShiftRequestApiArg = {
+  id: string;
+  body: {
+    message?: string;
+    clientTempId?: string;
+  };
+};
+export type ListShiftRequestsApiResponse = /** status 200 OK */ {
+  items: ShiftRequest[];
+  nextCursor: string | null;
+};
+export type ListShiftRequestsApiArg = {
+  cursor?: string;
+  limit?: number;
+  /** `decided` is all but pending. The default is pending for a coordinator, else all */
+  status?: 'pending' | 'approved' | 'rejected' | 'withdrawn' | 'decided';
+  shiftId?: string;
+};
+export type ListRequestEligibilityApiResponse = /** status 200 OK */ {
+  items: RequestEligibility[];
+  nextCursor: string | null;
+};
+export type ListRequestEligibilityApiArg = {
+  cursor?: string;
+  limit?: number;
+  from: string;
+  to: string;
+};
+export type WithdrawShiftRequestApiResponse = /** status 200 OK */ ShiftRequest;
+export type WithdrawShiftRequestApiArg = {
+  id: string;
+};
+export type ReviewShiftRequestApiResponse = /** status 200 OK */ ShiftRequest;
+export type ReviewShiftRequestApiArg = {
+  id: string;
+  body: {
+    decision: 'approved' | 'rejected';
+    comment?: string;
+  };
+};
+export type ReleaseShiftApiResponse = /** status 200 OK */ Shift;
+export type ReleaseShiftApiArg = {
+  id: string;
+  body: {
+    reason: string;
+  };
+};
+export type ListShiftCandidatesApiResponse = /** status 200 OK */ ShiftCandidatePage;
+export type ListShiftCandidatesApiArg = {
+  id: string;
+  cursor?: string;
+  limit?: number;
+  search?: string;
+};
+export type AlertAvailableWorkersApiResponse = /** status 200 OK */ CoverAlertResult;
+export type AlertAvailableWorkersApiArg = {
+  id: string;
 };
 export type RecordManualClockEventApiResponse =
   /** status 200 OK */ ClockEvent | /** status 201 Created */ ClockEvent;
@@ -554,10 +908,6 @@ export type ReviewTimesheetApiArg = {
   id: string;
   timesheetReviewInput: TimesheetReviewInput;
 };
-export type GetShiftApiResponse = /** status 200 OK */ ShiftDetail;
-export type GetShiftApiArg = {
-  id: string;
-};
 export type CreateLeaveApiResponse =
   /** status 200 OK */ LeaveApplication | /** status 201 Created */ LeaveApplication;
 export type CreateLeaveApiArg = {
@@ -606,6 +956,146 @@ export type RecordLeaveApiArg = {
   id: string;
   recordLeaveBody: RecordLeaveBody;
 };
+export type ListAlertsApiResponse = /** status 200 OK */ AlertPage;
+export type ListAlertsApiArg = {
+  cursor?: string;
+  limit?: number;
+  /** `true` leaves out alerts that have been read */
+  unread?: string;
+};
+export type GetUnreadAlertCountApiResponse = /** status 200 OK */ UnreadAlertCount;
+export type GetUnreadAlertCountApiArg = void;
+export type MarkAllAlertsReadApiResponse = /** status 200 OK */ EmptyResponse;
+export type MarkAllAlertsReadApiArg = void;
+export type MarkAlertReadApiResponse = /** status 200 OK */ Alert;
+export type MarkAlertReadApiArg = {
+  id: string;
+};
+export type CreateBroadcastApiResponse =
+  /** status 200 OK */ Broadcast | /** status 201 Created */ Broadcast;
+export type CreateBroadcastApiArg = {
+  broadcastInput: BroadcastInput;
+};
+export type CreateAssignmentApiResponse =
+  /** status 200 OK */ Assignment | /** status 201 Created */ Assignment;
+export type CreateAssignmentApiArg = {
+  body: {
+    workerId: string;
+    clientId: string;
+    clientTempId?: string;
+  };
+};
+export type ListAssignmentsApiResponse = /** status 200 OK */ {
+  items: Assignment[];
+  nextCursor: string | null;
+};
+export type ListAssignmentsApiArg = {
+  cursor?: string;
+  limit?: number;
+  workerId?: string;
+  clientId?: string;
+};
+export type EndAssignmentApiResponse = /** status 200 OK */ EndedAssignment;
+export type EndAssignmentApiArg = {
+  body: {
+    workerId: string;
+    clientId: string;
+  };
+};
+export type CountFutureShiftsApiResponse = /** status 200 OK */ FutureShiftCount;
+export type CountFutureShiftsApiArg = {
+  workerId?: string;
+  clientId?: string;
+};
+export type CreateClientApiResponse =
+  /** status 200 OK */ Client | /** status 201 Created */ Client;
+export type CreateClientApiArg = {
+  clientInput: ClientInput;
+};
+export type ListClientsApiResponse = /** status 200 OK */ {
+  items: ClientSummary[];
+  nextCursor: string | null;
+};
+export type ListClientsApiArg = {
+  cursor?: string;
+  limit?: number;
+  /** Part of a preferred name or suburb */
+  search?: string;
+  /** A worker's list holds only active clients */
+  active?: string;
+};
+export type GetClientApiResponse = /** status 200 OK */ Client;
+export type GetClientApiArg = {
+  id: string;
+};
+export type UpdateClientApiResponse = /** status 200 OK */ Client;
+export type UpdateClientApiArg = {
+  id: string;
+  clientChanges: ClientChanges;
+};
+export type ListClientTimelineApiResponse = /** status 200 OK */ {
+  items: TimelineEntry[];
+  nextCursor: string | null;
+};
+export type ListClientTimelineApiArg = {
+  id: string;
+  cursor?: string;
+  limit?: number;
+};
+export type GetCoordinatorHomeApiResponse = /** status 200 OK */ CoordinatorHome;
+export type GetCoordinatorHomeApiArg = void;
+export type ListHomeShiftsApiResponse = /** status 200 OK */ {
+  items: Shift[];
+  nextCursor: string | null;
+};
+export type ListHomeShiftsApiArg = {
+  cursor?: string;
+  limit?: number;
+  group: HomeShiftGroup;
+};
+export type UpdateCurrentUserApiResponse = /** status 200 OK */ CurrentUser;
+export type UpdateCurrentUserApiArg = {
+  body: {
+    emailRosterChanges: boolean;
+  };
+};
+export type GetCurrentUserApiResponse = /** status 200 OK */ CurrentUser;
+export type GetCurrentUserApiArg = void;
+export type UpdateOrganizationApiResponse = /** status 200 OK */ Organization;
+export type UpdateOrganizationApiArg = {
+  organizationChanges: OrganizationChanges;
+};
+export type CreateUserApiResponse = /** status 200 OK */ User | /** status 201 Created */ User;
+export type CreateUserApiArg = {
+  userInput: UserInput;
+};
+export type ListUsersApiResponse = /** status 200 OK */ {
+  items: User[];
+  nextCursor: string | null;
+};
+export type ListUsersApiArg = {
+  cursor?: string;
+  limit?: number;
+  /** Part of a name or an email address */
+  search?: string;
+  role?: 'worker' | 'coordinator';
+  active?: string;
+  /** `true` keeps users with a credential that is expiring or has expired */
+  expiring?: string;
+};
+export type GetUserApiResponse = /** status 200 OK */ UserDetail;
+export type GetUserApiArg = {
+  id: string;
+};
+export type UpdateUserApiResponse = /** status 200 OK */ User;
+export type UpdateUserApiArg = {
+  id: string;
+  userChanges: UserChanges;
+};
+export type ResendInvitationApiResponse = /** status 200 OK */ EmptyResponse;
+export type ResendInvitationApiArg = {
+  id: string;
+};
 export type RequestSignInCodeApiResponse = /** status 200 OK */ EmptyResponse;
 export type RequestSignInCodeApiArg = {
   body: {
@@ -622,8 +1112,6 @@ export type VerifySignInCodeApiArg = {
 };
 export type SignOutApiResponse = /** status 200 OK */ EmptyResponse;
 export type SignOutApiArg = void;
-export type GetCurrentUserApiResponse = /** status 200 OK */ CurrentUser;
-export type GetCurrentUserApiArg = void;
 export type StartSsoApiResponse = /** status 200 OK */ SsoAuthorization;
 export type StartSsoApiArg = {
   ssoStartInput: SsoStartInput;
@@ -689,6 +1177,18 @@ export type ErrorBody = {
   fieldErrors?: {
     [key: string]: string;
   };
+};
+export type ShiftInput = {
+  clientId: string;
+  /** Null leaves or makes the shift open */
+  workerId?: string | null;
+  start: string;
+  end: string;
+  sleepoverStart?: string | null;
+  sleepoverEnd?: string | null;
+  tasks?: string[];
+  notes?: string;
+  clientTempId?: string;
 };
 export type Timesheet = {
   id: string;
@@ -776,6 +1276,197 @@ export type ClockInput = {
   isMockLocation?: boolean;
   outsideReason?: string | null;
 };
+export type AssignmentFinding = {
+  code:
+    | 'worker_inactive'
+    | 'shift_overlap'
+    | 'on_leave'
+    | 'screening_expired'
+    | 'shift_ended'
+    | 'former_worker'
+    | 'marked_unavailable'
+    | 'credential_expired'
+    | 'short_shift'
+    | 'daily_hours'
+    | 'daily_span'
+    | 'weekly_hours'
+    | 'short_rest_before'
+    | 'short_rest_after';
+  message: string;
+};
+export type AssignmentCheck = {
+  /** Any of these refuses the assignment */
+  violations: AssignmentFinding[];
+  warnings: AssignmentFinding[];
+  /** The worker's hours in the shift's week, without the shift */
+  weekHours: number;
+  /** The shift would give the worker access to its client */
+  createsAssignment: boolean;
+};
+export type ShiftCheckInput = {
+  clientId: string;
+  /** Null leaves or makes the shift open */
+  workerId?: string | null;
+  start: string;
+  end: string;
+  sleepoverStart?: string | null;
+  sleepoverEnd?: string | null;
+  /** The shift that is being edited */
+  shiftId?: string;
+};
+export type ShiftPatch = {
+  clientId?: string;
+  /** Null leaves or makes the shift open */
+  workerId?: string | null;
+  start?: string;
+  end?: string;
+  sleepoverStart?: string | null;
+  sleepoverEnd?: string | null;
+  tasks?: string[];
+  notes?: string;
+  version: number;
+};
+export type Note = {
+  id: string;
+  shiftId: string;
+  authorId: string;
+  authorName: string;
+  body: string;
+  photoUrls: string[];
+  flags: RecordFlag[];
+  clientTempId: string;
+  createdAt: string;
+};
+export type WakeUp = {
+  start: string;
+  end: string;
+  reason: string;
+};
+export type Report = {
+  id: string;
+  shiftId: string;
+  authorId: string;
+  tasksDone: string[];
+  mood: number | null;
+  mealsFluids: string;
+  medicationGiven: boolean | null;
+  medicationDetail: string;
+  summary: string;
+  handover: string;
+  wakeUps: WakeUp[];
+  status: 'draft' | 'submitted';
+  updatedAt: string;
+  submittedAt: string | null;
+};
+export type Handover = {
+  authorName: string;
+  text: string;
+  submittedAt: string;
+};
+export type ShiftDetail = {
+  id: string;
+  clientId: string;
+  client: ShiftClient;
+  workerId: string | null;
+  workerName: string | null;
+  start: string;
+  end: string;
+  tasks: string[];
+  notes: string;
+  status: 'open' | 'requested' | 'assigned' | 'in_progress' | 'completed' | 'cancelled';
+  version: number;
+  sleepoverStart: string | null;
+  sleepoverEnd: string | null;
+  seriesId: string | null;
+  clockInAt: string | null;
+  clockOutAt: string | null;
+  /** The caller's pending request for this shift */
+  ownRequestId: string | null;
+  /** Empty when the caller may not see the client */
+  medicalAlerts: string;
+  canOpenClient: boolean;
+  clientAccessEndsAt: string | null;
+  clockEvents: ClockEvent[];
+  shiftNotes: Note[];
+  report: Report | null;
+  timesheet: Timesheet | null;
+  handovers: Handover[];
+  cancellation: {
+    at: string;
+    byName: string | null;
+    reason: string | null;
+  } | null;
+  isClockCorrectionRequested: boolean;
+};
+export type RequestedShift = {
+  start: string;
+  end: string;
+  /** Null when the caller may not see the client */
+  clientName: string | null;
+  suburb: string;
+};
+export type CompetingRequest = {
+  id: string;
+  workerId: string;
+  workerName: string;
+};
+export type ShiftRequest = {
+  id: string;
+  shiftId: string;
+  shift: RequestedShift;
+  workerId: string;
+  workerName: string;
+  message: string | null;
+  status: 'pending' | 'approved' | 'rejected' | 'withdrawn';
+  reviewerName: string | null;
+  reviewerComment: string | null;
+  reviewedAt: string | null;
+  createdAt: string;
+  /** On a coordinator's pending request */
+  check?: {
+    /** Any of these refuses the assignment */
+    violations: AssignmentFinding[];
+    warnings: AssignmentFinding[];
+    /** The worker's hours in the shift's week, without the shift */
+    weekHours: number;
+    /** The shift would give the worker access to its client */
+    createsAssignment: boolean;
+  };
+  /** The shift's other pending requests; always empty for a worker */
+  otherRequests: CompetingRequest[];
+};
+export type RequestEligibility = {
+  /** Any of these refuses the assignment */
+  violations: AssignmentFinding[];
+  warnings: AssignmentFinding[];
+  shiftId: string;
+};
+export type ShiftCandidate = {
+  workerId: string;
+  workerName: string;
+  phone: string | null;
+  /** Any of these refuses the assignment */
+  violations: AssignmentFinding[];
+  warnings: AssignmentFinding[];
+  /** The worker's hours in the shift's week, without the shift */
+  weekHours: number;
+  /** The shift would give the worker access to its client */
+  createsAssignment: boolean;
+  /** Completed shifts with this shift's client */
+  completedShiftCount: number;
+  /** The worker has a pending request for this shift */
+  hasRequested: boolean;
+};
+export type ShiftCandidatePage = {
+  items: ShiftCandidate[];
+  nextCursor: string | null;
+  shift: Shift;
+  /** The workers whom alertAvailableWorkers would alert */
+  availableCount: number;
+};
+export type CoverAlertResult = {
+  recipientCount: number;
+};
 export type ManualClockInput = {
   kind: 'in' | 'out';
   /** When the worker started or finished */
@@ -790,17 +1481,6 @@ export type ClockCorrectionRequest = {
 export type ClockCorrectionInput = {
   message?: string | null;
   clientTempId?: string;
-};
-export type Note = {
-  id: string;
-  shiftId: string;
-  authorId: string;
-  authorName: string;
-  body: string;
-  photoUrls: string[];
-  flags: RecordFlag[];
-  clientTempId: string;
-  createdAt: string;
 };
 export type NoteInput = {
   shiftId: string;
@@ -971,11 +1651,6 @@ export type Dashboard = {
   /** Clocked-out shifts whose timesheet is not yet submitted */
   draftCount: number;
 };
-export type WakeUp = {
-  start: string;
-  end: string;
-  reason: string;
-};
 export type SavedReport = {
   id: string;
   shiftId: string;
@@ -1035,22 +1710,6 @@ export type OwnTimesheetPage = {
   } | null;
 };
 export type TimesheetConcern = 'flagged' | 'adjusted' | 'late_finish' | 'resubmitted';
-export type Report = {
-  id: string;
-  shiftId: string;
-  authorId: string;
-  tasksDone: string[];
-  mood: number | null;
-  mealsFluids: string;
-  medicationGiven: boolean | null;
-  medicationDetail: string;
-  summary: string;
-  handover: string;
-  wakeUps: WakeUp[];
-  status: 'draft' | 'submitted';
-  updatedAt: string;
-  submittedAt: string | null;
-};
 export type TimesheetDetail = {
   id: string;
   shiftId: string;
@@ -1111,46 +1770,6 @@ export type TimesheetReviewInput = {
   comment?: string | null;
   /** The status on the coordinator's screen. Any other current status answers 409 */
   expectedStatus?: 'submitted' | 'approved';
-};
-export type Handover = {
-  authorName: string;
-  text: string;
-  submittedAt: string;
-};
-export type ShiftDetail = {
-  id: string;
-  clientId: string;
-  client: ShiftClient;
-  workerId: string | null;
-  workerName: string | null;
-  start: string;
-  end: string;
-  tasks: string[];
-  notes: string;
-  status: 'open' | 'requested' | 'assigned' | 'in_progress' | 'completed' | 'cancelled';
-  version: number;
-  sleepoverStart: string | null;
-  sleepoverEnd: string | null;
-  seriesId: string | null;
-  clockInAt: string | null;
-  clockOutAt: string | null;
-  /** The caller's pending request for this shift */
-  ownRequestId: string | null;
-  /** Empty when the caller may not see the client */
-  medicalAlerts: string;
-  canOpenClient: boolean;
-  clientAccessEndsAt: string | null;
-  clockEvents: ClockEvent[];
-  shiftNotes: Note[];
-  report: Report | null;
-  timesheet: Timesheet | null;
-  handovers: Handover[];
-  cancellation: {
-    at: string;
-    byName: string | null;
-    reason: string | null;
-  } | null;
-  isClockCorrectionRequested: boolean;
 };
 export type Absence = {
   id: string;
@@ -1222,6 +1841,209 @@ export type RecordLeaveBody = {
   /** For partial-day leave, the affected shifts to reopen. Whole days reopen them all */
   reopenShiftIds?: string[];
 };
+export type AlertPage = {
+  items: Alert[];
+  nextCursor: string | null;
+  unreadCount: number;
+};
+export type UnreadAlertCount = {
+  count: number;
+};
+export type Broadcast = {
+  id: string;
+  recipientCount: number;
+};
+export type BroadcastInput = {
+  title: string;
+  body: string;
+  /** Omit it to alert every active user except the sender */
+  userIds?: string[];
+  clientTempId?: string;
+};
+export type Assignment = {
+  workerId: string;
+  workerName: string;
+  clientId: string;
+  clientName: string;
+  clientSuburb: string;
+  clientPhotoUrl: string | null;
+  createdAt: string;
+  endedAt: string | null;
+};
+export type EndedAssignment = {
+  workerId: string;
+  workerName: string;
+  clientId: string;
+  clientName: string;
+  clientSuburb: string;
+  clientPhotoUrl: string | null;
+  createdAt: string;
+  endedAt: string | null;
+  reopenedShiftCount: number;
+};
+export type FutureShiftCount = {
+  count: number;
+};
+export type Client = {
+  id: string;
+  orgId: string;
+  preferredName: string;
+  dob: string;
+  address: string;
+  suburb: string;
+  lat: number | null;
+  lng: number | null;
+  supportNeeds: string;
+  communication: string;
+  medicalAlerts: string;
+  emergencyContact: string;
+  goals: string;
+  photoUrl: string | null;
+  active: boolean;
+  /** Empty for a worker whose assignment has ended */
+  handovers: Handover[];
+  /** When a worker whose assignment has ended loses access to this profile */
+  accessEndsAt: string | null;
+  /** For coordinators only */
+  legalName?: string;
+  /** For coordinators only */
+  ndisNumber?: string;
+  /** For coordinators only */
+  assignments?: Assignment[];
+};
+export type ClientInput = {
+  preferredName: string;
+  dob: string;
+  address: string;
+  suburb?: string;
+  legalName?: string;
+  ndisNumber?: string;
+  lat?: number | null;
+  lng?: number | null;
+  supportNeeds?: string;
+  communication?: string;
+  medicalAlerts?: string;
+  emergencyContact?: string;
+  goals?: string;
+  clientTempId?: string;
+};
+export type ClientSummary = {
+  id: string;
+  preferredName: string;
+  suburb: string;
+  photoUrl: string | null;
+  active: boolean;
+  hasMedicalAlerts: boolean;
+};
+export type ClientChanges = {
+  preferredName?: string;
+  dob?: string;
+  address?: string;
+  suburb?: string;
+  legalName?: string;
+  ndisNumber?: string;
+  lat?: number | null;
+  lng?: number | null;
+  supportNeeds?: string;
+  communication?: string;
+  medicalAlerts?: string;
+  emergencyContact?: string;
+  goals?: string;
+  active?: boolean;
+};
+export type TimelineEntry =
+  | {
+      /** The id of the note, report or incident */
+      id: string;
+      occurredAt: string;
+      shiftId: string | null;
+      authorName: string;
+      /** A note's body, a report's summary or an incident's description */
+      text: string;
+      photoUrls: string[];
+      type: 'note';
+    }
+  | {
+      /** The id of the note, report or incident */
+      id: string;
+      occurredAt: string;
+      shiftId: string | null;
+      authorName: string;
+      /** A note's body, a report's summary or an incident's description */
+      text: string;
+      photoUrls: string[];
+      type: 'report';
+      mood: number | null;
+    }
+  | {
+      /** The id of the note, report or incident */
+      id: string;
+      occurredAt: string;
+      shiftId: string | null;
+      authorName: string;
+      /** A note's body, a report's summary or an incident's description */
+      text: string;
+      photoUrls: string[];
+      type: 'incident';
+      category: 'injury' | 'behaviour' | 'medication' | 'property' | 'abuse_or_neglect' | 'other';
+      severity: 'low' | 'medium' | 'high' | 'critical';
+    };
+export type SeriousIncident = {
+  id: string;
+  clientName: string | null;
+  reporterName: string;
+  category: 'injury' | 'behaviour' | 'medication' | 'property' | 'abuse_or_neglect' | 'other';
+  severity: 'low' | 'medium' | 'high' | 'critical';
+  status: 'submitted' | 'under_review' | 'closed';
+  occurredAt: string;
+  nextNotificationDueAt: string | null;
+};
+export type ShiftPreview = {
+  items: Shift[];
+  totalCount: number;
+};
+export type CoordinatorHome = {
+  /** Today in the organization's time zone */
+  date: string;
+  todayCounts: {
+    total: number;
+    onShift: number;
+    late: number;
+    unfilled: number;
+    finished: number;
+  };
+  seriousIncidents: {
+    items: SeriousIncident[];
+    totalCount: number;
+  };
+  missingClockIns: ShiftPreview;
+  missingClockOuts: ShiftPreview;
+  unfilledSoon: ShiftPreview;
+  unreadAlerts: {
+    items: Alert[];
+    totalCount: number;
+  };
+  queueCounts: {
+    requests: number;
+    timesheets: number;
+    leave: number;
+    incidents: number;
+  };
+  setupProgress: {
+    hasClient: boolean;
+    hasWorker: boolean;
+    hasShift: boolean;
+  };
+};
+export type HomeShiftGroup =
+  | 'today'
+  | 'on_shift'
+  | 'late'
+  | 'unfilled'
+  | 'finished'
+  | 'missing_clock_in'
+  | 'missing_clock_out'
+  | 'unfilled_soon';
 export type Organization = {
   id: string;
   name: string;
@@ -1237,6 +2059,57 @@ export type CurrentUser = {
   role: 'worker' | 'coordinator';
   emailRosterChanges: boolean;
   organization: Organization;
+};
+export type OrganizationChanges = {
+  name?: string;
+  timeZone?: string;
+  clockRadiusM?: number;
+  onCallPhone?: string | null;
+};
+export type User = {
+  id: string;
+  orgId: string;
+  name: string;
+  email: string;
+  role: 'worker' | 'coordinator';
+  phone: string | null;
+  payrollId: string | null;
+  active: boolean;
+  /** The status of the credential that expires first; null when none is recorded */
+  credentialStatus:
+    ('valid' | 'expiring' | 'expired' | null) | ('valid' | 'expiring' | 'expired' | null);
+};
+export type UserInput = {
+  name: string;
+  email: string;
+  role: 'worker' | 'coordinator';
+  phone?: string | null;
+  payrollId?: string | null;
+  clientTempId?: string;
+};
+export type UserDetail = {
+  id: string;
+  orgId: string;
+  name: string;
+  email: string;
+  role: 'worker' | 'coordinator';
+  phone: string | null;
+  payrollId: string | null;
+  active: boolean;
+  /** The status of the credential that expires first; null when none is recorded */
+  credentialStatus:
+    ('valid' | 'expiring' | 'expired' | null) | ('valid' | 'expiring' | 'expired' | null);
+  assignments: Assignment[];
+  /** The first few; the roster lists the rest */
+  upcomingShifts: Shift[];
+};
+export type UserChanges = {
+  name?: string;
+  email?: string;
+  role?: 'worker' | 'coordinator';
+  phone?: string | null;
+  payrollId?: string | null;
+  active?: boolean;
 };
 export type Session = {
   token: string;
@@ -1274,7 +2147,15 @@ export type SsoLinkInput = {
   code: string;
 };
 export const {
+  useCreateShiftMutation,
   useRecordClockEventMutation,
+  useUpdateShiftMutation,
+  useCancelShiftMutation,
+  useCreateShiftRequestMutation,
+  useWithdrawShiftRequestMutation,
+  useReviewShiftRequestMutation,
+  useReleaseShiftMutation,
+  useAlertAvailableWorkersMutation,
   useRecordManualClockEventMutation,
   useRequestClockCorrectionMutation,
   useCreateNoteMutation,
@@ -1297,6 +2178,18 @@ export const {
   useReviewLeaveMutation,
   useCancelLeaveMutation,
   useRecordLeaveMutation,
+  useMarkAllAlertsReadMutation,
+  useMarkAlertReadMutation,
+  useCreateBroadcastMutation,
+  useCreateAssignmentMutation,
+  useEndAssignmentMutation,
+  useCreateClientMutation,
+  useUpdateClientMutation,
+  useUpdateCurrentUserMutation,
+  useUpdateOrganizationMutation,
+  useCreateUserMutation,
+  useUpdateUserMutation,
+  useResendInvitationMutation,
   useRequestSignInCodeMutation,
   useVerifySignInCodeMutation,
   useSignOutMutation,
