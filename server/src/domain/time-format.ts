@@ -42,3 +42,8 @@ export function formatShiftTimes(
 ): string {
   return `${formatLocalDate(toLocalDate(start, timeZone))}, ${formatTimeRange(start, end, timeZone)}`;
 }
+
+/** "4 Mar 1998" */
+export function formatDateWithYear(date: LocalDate): string {
+  return `${Number(date.slice(8))} ${MONTH_NAMES[Number(date.slice(5, 7)) - 1]} ${date.slice(0, 4)}`;
+}

@@ -1,4 +1,5 @@
 import type { Route } from '../http/route.ts';
+import { auditExportRoutes } from './audit-exports.ts';
 import { authRoutes } from './auth.ts';
 import { userRoutes } from './users.ts';
 import { settingsRoutes } from './settings.ts';
@@ -14,7 +15,9 @@ import { dashboardRoutes } from './dashboard.ts';
 import { leaveRoutes } from './leave.ts';
 import { healthRoutes } from './health.ts';
 import { incidentRoutes } from './incidents.ts';
+import { importRoutes } from './imports.ts';
 import { noteRoutes } from './notes.ts';
+import { payrollRoutes } from './payroll.ts';
 import { photoRoutes } from './photos.ts';
 import { pastShiftRoutes } from './past-shifts.ts';
 import { reportRoutes } from './reports.ts';
@@ -51,6 +54,9 @@ export const routes: Route[] = [
   ...homeRoutes,
   ...settingsRoutes,
   ...userRoutes,
+  ...importRoutes,
+  ...payrollRoutes,
+  ...auditExportRoutes,
   ...authRoutes,
   ...ssoRoutes,
   ...healthRoutes,

@@ -83,21 +83,26 @@ function assertValidClient({ clock, organization }: RequestContext, client: Clie
   assertValidFields(validateClient(client, toLocalDate(clock.now(), organization.timeZone)));
 }
 
+/** Stores a valid client and returns its id. Call it inside a transaction. */
+export function storeClient(context: RequestContext, fields: ClientFields): string {
+  const { database, clock, organization } = context;
+  const newValues = { ...fields, ndisNumber: normalizeNdisNumber(fields.ndisNumber ?? '') };
+  const { id } = insertClient(database, organization.id, {
+    ...newValues,
+    id: createId(),
+    createdAt: clock.now(),
+  });
+  recordAuditEvent(context, { action: 'client.created', entityId: id, newValues });
+  return id;
+}
+
 export function createClient(
   context: RequestContext,
   { clientTempId, ...fields }: CreateClientBody,
 ): CreateResult<Client> {
-  const { database, clock, organization } = context;
   return createOnce(context, 'createClient', clientTempId, () => {
     assertValidClient(context, fields);
-    const newValues = { ...fields, ndisNumber: normalizeNdisNumber(fields.ndisNumber ?? '') };
-    const { id } = insertClient(database, organization.id, {
-      ...newValues,
-      id: createId(),
-      createdAt: clock.now(),
-    });
-    recordAuditEvent(context, { action: 'client.created', entityId: id, newValues });
-    return getClient(context, id);
+    return getClient(context, storeClient(context, fields));
   });
 }
 

@@ -23,7 +23,10 @@ export function applyShiftChanges(
   if (oldValues.workerId)
     insertFormerWorker(database, organization.id, shift.id, oldValues.workerId);
   if (newValues.start && shift.clockInAt) {
-    updateShiftTimesheet(database, organization.id, shift.id, { shiftStart: newValues.start });
+    updateShiftTimesheet(database, organization.id, shift.id, {
+      shiftStart: newValues.start,
+      updatedAt: context.clock.now(),
+    });
   }
   recordAuditEvent(context, { action, entityId: shift.id, oldValues, newValues, reason });
   return { ...shift, ...newValues, version };

@@ -107,20 +107,29 @@ function assertEmailAvailable({ database, organization }: RequestContext, email:
   });
 }
 
+/** Stores a valid user whose email is available. Call it inside a transaction. */
+export function storeUser(
+  context: RequestContext,
+  fields: Omit<CreateUserBody, 'clientTempId'>,
+): UserRow {
+  const { database, clock, organization } = context;
+  const user = insertUser(database, organization.id, {
+    ...fields,
+    id: createId(),
+    createdAt: clock.now(),
+  });
+  recordAuditEvent(context, { action: 'user.created', entityId: user.id, newValues: fields });
+  return user;
+}
+
 export function createUser(
   context: RequestContext,
   { clientTempId, ...fields }: CreateUserBody,
 ): CreateResult<User> {
-  const { database, clock, organization } = context;
   return createOnce(context, 'createUser', clientTempId, () => {
     assertValidFields(validateUser(fields));
     assertEmailAvailable(context, fields.email);
-    const user = insertUser(database, organization.id, {
-      ...fields,
-      id: createId(),
-      createdAt: clock.now(),
-    });
-    recordAuditEvent(context, { action: 'user.created', entityId: user.id, newValues: fields });
+    const user = storeUser(context, fields);
     enqueueInvitation(context, user);
     return readUser(context, user.id);
   });
