@@ -583,6 +583,100 @@ const injectedRtkApi = api.injectEndpoints({
         method: 'POST',
       }),
     }),
+    importClients: build.mutation<ImportClientsApiResponse, ImportClientsApiArg>({
+      query: (queryArg) => ({
+        url: `/imports/clients`,
+        method: 'POST',
+        body: queryArg.body,
+        params: {
+          dryRun: queryArg.dryRun,
+        },
+      }),
+    }),
+    importUsers: build.mutation<ImportUsersApiResponse, ImportUsersApiArg>({
+      query: (queryArg) => ({
+        url: `/imports/users`,
+        method: 'POST',
+        body: queryArg.body,
+        params: {
+          dryRun: queryArg.dryRun,
+          sendInvitations: queryArg.sendInvitations,
+        },
+      }),
+    }),
+    getClientTemplate: build.query<GetClientTemplateApiResponse, GetClientTemplateApiArg>({
+      query: () => ({ url: `/imports/clients/template` }),
+    }),
+    getUserTemplate: build.query<GetUserTemplateApiResponse, GetUserTemplateApiArg>({
+      query: () => ({ url: `/imports/users/template` }),
+    }),
+    getPayPeriodSummary: build.query<GetPayPeriodSummaryApiResponse, GetPayPeriodSummaryApiArg>({
+      query: (queryArg) => ({
+        url: `/payroll/summary`,
+        params: {
+          from: queryArg['from'],
+          to: queryArg.to,
+        },
+      }),
+    }),
+    sendTimesheetReminders: build.mutation<
+      SendTimesheetRemindersApiResponse,
+      SendTimesheetRemindersApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/payroll/reminders`,
+        method: 'POST',
+        body: queryArg.timesheetReminderBody,
+      }),
+    }),
+    listPayrollExports: build.query<ListPayrollExportsApiResponse, ListPayrollExportsApiArg>({
+      query: (queryArg) => ({
+        url: `/payroll/exports`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    exportPayroll: build.query<ExportPayrollApiResponse, ExportPayrollApiArg>({
+      query: (queryArg) => ({
+        url: `/exports/payroll`,
+        params: {
+          from: queryArg['from'],
+          to: queryArg.to,
+        },
+      }),
+    }),
+    exportIncidentRegister: build.query<
+      ExportIncidentRegisterApiResponse,
+      ExportIncidentRegisterApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/exports/incidents`,
+        params: {
+          from: queryArg['from'],
+          to: queryArg.to,
+        },
+      }),
+    }),
+    exportClientRecord: build.query<ExportClientRecordApiResponse, ExportClientRecordApiArg>({
+      query: (queryArg) => ({
+        url: `/exports/clients/${encodeURIComponent(String(queryArg.id))}/record`,
+        params: {
+          from: queryArg['from'],
+          to: queryArg.to,
+        },
+      }),
+    }),
+    exportClientSupports: build.query<ExportClientSupportsApiResponse, ExportClientSupportsApiArg>({
+      query: (queryArg) => ({
+        url: `/exports/clients/${encodeURIComponent(String(queryArg.id))}/supports`,
+        params: {
+          from: queryArg['from'],
+          to: queryArg.to,
+        },
+      }),
+    }),
     requestSignInCode: build.mutation<RequestSignInCodeApiResponse, RequestSignInCodeApiArg>({
       query: (queryArg) => ({
         url: `/auth/code`,
@@ -1095,6 +1189,70 @@ export type UpdateUserApiArg = {
 export type ResendInvitationApiResponse = /** status 200 OK */ EmptyResponse;
 export type ResendInvitationApiArg = {
   id: string;
+};
+export type ImportClientsApiResponse = /** status 200 OK */ ImportResult;
+export type ImportClientsApiArg = {
+  /** `true` previews the import and saves nothing */
+  dryRun?: string;
+  body: {
+    file: Blob;
+    clientTempId?: string;
+  };
+};
+export type ImportUsersApiResponse = /** status 200 OK */ ImportResult;
+export type ImportUsersApiArg = {
+  /** `true` previews the import and saves nothing */
+  dryRun?: string;
+  /** `true` emails each user who is added */
+  sendInvitations?: string;
+  body: {
+    file: Blob;
+    clientTempId?: string;
+  };
+};
+export type GetClientTemplateApiResponse = /** status 200 OK */ Blob;
+export type GetClientTemplateApiArg = void;
+export type GetUserTemplateApiResponse = /** status 200 OK */ Blob;
+export type GetUserTemplateApiArg = void;
+export type GetPayPeriodSummaryApiResponse = /** status 200 OK */ PayPeriodSummary;
+export type GetPayPeriodSummaryApiArg = {
+  from: string;
+  to: string;
+};
+export type SendTimesheetRemindersApiResponse =
+  /** status 200 OK */ TimesheetReminder | /** status 201 Created */ TimesheetReminder;
+export type SendTimesheetRemindersApiArg = {
+  timesheetReminderBody: TimesheetReminderBody;
+};
+export type ListPayrollExportsApiResponse = /** status 200 OK */ {
+  items: PayrollExport[];
+  nextCursor: string | null;
+};
+export type ListPayrollExportsApiArg = {
+  cursor?: string;
+  limit?: number;
+};
+export type ExportPayrollApiResponse = /** status 200 OK */ Blob;
+export type ExportPayrollApiArg = {
+  from: string;
+  to: string;
+};
+export type ExportIncidentRegisterApiResponse = /** status 200 OK */ Blob;
+export type ExportIncidentRegisterApiArg = {
+  from?: string;
+  to?: string;
+};
+export type ExportClientRecordApiResponse = /** status 200 OK */ Blob;
+export type ExportClientRecordApiArg = {
+  id: string;
+  from: string;
+  to: string;
+};
+export type ExportClientSupportsApiResponse = /** status 200 OK */ Blob;
+export type ExportClientSupportsApiArg = {
+  id: string;
+  from: string;
+  to: string;
 };
 export type RequestSignInCodeApiResponse = /** status 200 OK */ EmptyResponse;
 export type RequestSignInCodeApiArg = {
@@ -2111,6 +2269,124 @@ export type UserChanges = {
   payrollId?: string | null;
   active?: boolean;
 };
+export type ImportRow = {
+  rowNumber: number;
+  name: string;
+  /** A client's date of birth in words, or a user's email */
+  detail: string;
+};
+export type ImportProblem = {
+  rowNumber: number;
+  /** The file's heading; null for the whole row */
+  column: string | null;
+  message: string;
+};
+export type ImportResult = {
+  isSaved: boolean;
+  newRows: ImportRow[];
+  /** Already in Alongside, and left unchanged */
+  existingRows: ImportRow[];
+  /** Exact copies of an earlier row, skipped */
+  repeatedRows: ImportRow[];
+  /** The first 1,000 */
+  problems: ImportProblem[];
+  problemCount: number;
+  ignoredColumns: string[];
+};
+export type PayrollBlockerCounts = {
+  no_timesheet: number;
+  not_submitted: number;
+  not_approved: number;
+};
+export type PayrollBlocker = {
+  reason: 'no_timesheet' | 'not_submitted' | 'not_approved';
+  shiftId: string;
+  timesheetId: string | null;
+  clientName: string;
+  start: string;
+  end: string;
+};
+export type PayPeriodWorker = {
+  workerId: string;
+  workerName: string;
+  payrollId: string | null;
+  timesheetCount: number;
+  hours: number;
+  km: number;
+  blockerCounts: PayrollBlockerCounts;
+  /** The earliest 10 */
+  blockers: PayrollBlocker[];
+  /** Active, with a timesheet still to submit */
+  canBeReminded: boolean;
+};
+export type PayrollAdjustment = {
+  mark: 'late' | 'changed';
+  shiftId: string;
+  timesheetId: string;
+  workerName: string;
+  clientName: string;
+  start: string;
+  end: string;
+  hours: number;
+  km: number;
+  previousHours: number | null;
+  previousKm: number | null;
+  alreadyExportedAt: string | null;
+};
+export type PayPeriodSummary = {
+  from: string;
+  to: string;
+  workers: PayPeriodWorker[];
+  /** The period's approved timesheets; the sum of workers */
+  totals: {
+    timesheetCount: number;
+    hours: number;
+    km: number;
+  };
+  /** Rows from earlier periods that the export adds */
+  earlierTotals: {
+    timesheetCount: number;
+    hours: number;
+    km: number;
+  };
+  blockerCounts: PayrollBlockerCounts;
+  unfinishedShiftCount: number;
+  lateCount: number;
+  changedCount: number;
+  /** The first 100 late or changed rows */
+  adjustments: PayrollAdjustment[];
+  /** Rows that an earlier export listed with the same values */
+  alreadyExportedCount: number;
+  /** Timesheets sent back after export and not yet approved again */
+  reopenedCount: number;
+  /** Dates between the last exported period and this one */
+  skippedDates: {
+    from: string;
+    to: string;
+  } | null;
+  /** The last export of exactly these dates */
+  lastExportedAt: string | null;
+};
+export type TimesheetReminder = {
+  workerCount: number;
+};
+export type TimesheetReminderBody = {
+  from: string;
+  to: string;
+  /** Omit to remind every worker */
+  workerIds?: string[];
+  clientTempId?: string;
+};
+export type PayrollExport = {
+  id: string;
+  from: string;
+  to: string;
+  timesheetCount: number;
+  hours: number;
+  km: number;
+  exportedByName: string;
+  createdAt: string;
+};
 export type Session = {
   token: string;
   user: CurrentUser;
@@ -2190,6 +2466,9 @@ export const {
   useCreateUserMutation,
   useUpdateUserMutation,
   useResendInvitationMutation,
+  useImportClientsMutation,
+  useImportUsersMutation,
+  useSendTimesheetRemindersMutation,
   useRequestSignInCodeMutation,
   useVerifySignInCodeMutation,
   useSignOutMutation,
