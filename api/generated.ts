@@ -354,6 +354,15 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.timesheetReviewInput,
       }),
     }),
+    listShiftHistory: build.query<ListShiftHistoryApiResponse, ListShiftHistoryApiArg>({
+      query: (queryArg) => ({
+        url: `/shifts/${encodeURIComponent(String(queryArg.id))}/history`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
     createLeave: build.mutation<CreateLeaveApiResponse, CreateLeaveApiArg>({
       query: (queryArg) => ({
         url: `/leave`,
@@ -1001,6 +1010,12 @@ export type ReviewTimesheetApiResponse = /** status 200 OK */ TimesheetDetail;
 export type ReviewTimesheetApiArg = {
   id: string;
   timesheetReviewInput: TimesheetReviewInput;
+};
+export type ListShiftHistoryApiResponse = /** status 200 OK */ ShiftHistoryPage;
+export type ListShiftHistoryApiArg = {
+  id: string;
+  cursor?: string;
+  limit?: number;
 };
 export type CreateLeaveApiResponse =
   /** status 200 OK */ LeaveApplication | /** status 201 Created */ LeaveApplication;
@@ -1928,6 +1943,20 @@ export type TimesheetReviewInput = {
   comment?: string | null;
   /** The status on the coordinator's screen. Any other current status answers 409 */
   expectedStatus?: 'submitted' | 'approved';
+};
+export type ShiftHistoryEntry = {
+  id: string;
+  at: string;
+  /** Null for an automatic change */
+  actorName: string | null;
+  title: string;
+  /** One line of user-facing text for each value */
+  details: string[];
+  reason: string | null;
+};
+export type ShiftHistoryPage = {
+  items: ShiftHistoryEntry[];
+  nextCursor: string | null;
 };
 export type Absence = {
   id: string;
