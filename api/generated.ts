@@ -293,6 +293,9 @@ const injectedRtkApi = api.injectEndpoints({
     getDashboard: build.query<GetDashboardApiResponse, GetDashboardApiArg>({
       query: () => ({ url: `/dashboard` }),
     }),
+    getOfflineSnapshot: build.query<GetOfflineSnapshotApiResponse, GetOfflineSnapshotApiArg>({
+      query: () => ({ url: `/offline-snapshot` }),
+    }),
     saveReport: build.mutation<SaveReportApiResponse, SaveReportApiArg>({
       query: (queryArg) => ({
         url: `/reports`,
@@ -686,6 +689,60 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
+    previewShiftSeries: build.query<PreviewShiftSeriesApiResponse, PreviewShiftSeriesApiArg>({
+      query: (queryArg) => ({
+        url: `/shift-series/preview`,
+        method: 'POST',
+        body: queryArg.shiftSeriesInput,
+      }),
+    }),
+    createShiftSeries: build.mutation<CreateShiftSeriesApiResponse, CreateShiftSeriesApiArg>({
+      query: (queryArg) => ({
+        url: `/shift-series`,
+        method: 'POST',
+        body: queryArg.shiftSeriesInput,
+      }),
+    }),
+    getShiftSeries: build.query<GetShiftSeriesApiResponse, GetShiftSeriesApiArg>({
+      query: (queryArg) => ({
+        url: `/shift-series/${encodeURIComponent(String(queryArg.id))}`,
+      }),
+    }),
+    updateShiftSeries: build.mutation<UpdateShiftSeriesApiResponse, UpdateShiftSeriesApiArg>({
+      query: (queryArg) => ({
+        url: `/shift-series/${encodeURIComponent(String(queryArg.id))}`,
+        method: 'PATCH',
+        body: queryArg.shiftSeriesPatch,
+      }),
+    }),
+    previewShiftSeriesUpdate: build.query<
+      PreviewShiftSeriesUpdateApiResponse,
+      PreviewShiftSeriesUpdateApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/shift-series/${encodeURIComponent(String(queryArg.id))}/preview`,
+        method: 'POST',
+        body: queryArg.shiftSeriesPatch,
+      }),
+    }),
+    previewShiftSeriesCancellation: build.query<
+      PreviewShiftSeriesCancellationApiResponse,
+      PreviewShiftSeriesCancellationApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/shift-series/${encodeURIComponent(String(queryArg.id))}/cancel/preview`,
+        params: {
+          fromShiftId: queryArg.fromShiftId,
+        },
+      }),
+    }),
+    cancelShiftSeries: build.mutation<CancelShiftSeriesApiResponse, CancelShiftSeriesApiArg>({
+      query: (queryArg) => ({
+        url: `/shift-series/${encodeURIComponent(String(queryArg.id))}/cancel`,
+        method: 'POST',
+        body: queryArg.body,
+      }),
+    }),
     requestSignInCode: build.mutation<RequestSignInCodeApiResponse, RequestSignInCodeApiArg>({
       query: (queryArg) => ({
         url: `/auth/code`,
@@ -969,6 +1026,8 @@ export type SaveAvailabilityApiArg = {
 };
 export type GetDashboardApiResponse = /** status 200 OK */ Dashboard;
 export type GetDashboardApiArg = void;
+export type GetOfflineSnapshotApiResponse = /** status 200 OK */ OfflineSnapshot;
+export type GetOfflineSnapshotApiArg = void;
 export type SaveReportApiResponse =
   /** status 200 OK */ SavedReport | /** status 201 Created */ SavedReport;
 export type SaveReportApiArg = {
@@ -1268,6 +1327,45 @@ export type ExportClientSupportsApiArg = {
   id: string;
   from: string;
   to: string;
+};
+export type PreviewShiftSeriesApiResponse = /** status 200 OK */ SeriesOutcome;
+export type PreviewShiftSeriesApiArg = {
+  shiftSeriesInput: ShiftSeriesInput;
+};
+export type CreateShiftSeriesApiResponse =
+  /** status 200 OK */ SavedShiftSeries | /** status 201 Created */ SavedShiftSeries;
+export type CreateShiftSeriesApiArg = {
+  shiftSeriesInput: ShiftSeriesInput;
+};
+export type GetShiftSeriesApiResponse = /** status 200 OK */ ShiftSeries;
+export type GetShiftSeriesApiArg = {
+  id: string;
+};
+export type UpdateShiftSeriesApiResponse = /** status 200 OK */ SavedShiftSeries;
+export type UpdateShiftSeriesApiArg = {
+  id: string;
+  shiftSeriesPatch: ShiftSeriesPatch;
+};
+export type PreviewShiftSeriesUpdateApiResponse = /** status 200 OK */ SeriesOutcome;
+export type PreviewShiftSeriesUpdateApiArg = {
+  id: string;
+  shiftSeriesPatch: ShiftSeriesPatch;
+};
+export type PreviewShiftSeriesCancellationApiResponse = /** status 200 OK */ SeriesCancellation;
+export type PreviewShiftSeriesCancellationApiArg = {
+  id: string;
+  /** The first shift of "this and later" */
+  fromShiftId: string;
+};
+export type CancelShiftSeriesApiResponse = /** status 200 OK */ SeriesCancellation;
+export type CancelShiftSeriesApiArg = {
+  id: string;
+  body: {
+    /** The first shift of "this and later" */
+    fromShiftId: string;
+    version: number;
+    reason: string;
+  };
 };
 export type RequestSignInCodeApiResponse = /** status 200 OK */ EmptyResponse;
 export type RequestSignInCodeApiArg = {
@@ -1824,6 +1922,47 @@ export type Dashboard = {
   /** Clocked-out shifts whose timesheet is not yet submitted */
   draftCount: number;
 };
+export type Assignment = {
+  workerId: string;
+  workerName: string;
+  clientId: string;
+  clientName: string;
+  clientSuburb: string;
+  clientPhotoUrl: string | null;
+  createdAt: string;
+  endedAt: string | null;
+};
+export type Client = {
+  id: string;
+  orgId: string;
+  preferredName: string;
+  dob: string;
+  address: string;
+  suburb: string;
+  lat: number | null;
+  lng: number | null;
+  supportNeeds: string;
+  communication: string;
+  medicalAlerts: string;
+  emergencyContact: string;
+  goals: string;
+  photoUrl: string | null;
+  active: boolean;
+  /** Empty for a worker whose assignment has ended */
+  handovers: Handover[];
+  /** When a worker whose assignment has ended loses access to this profile */
+  accessEndsAt: string | null;
+  /** For coordinators only */
+  legalName?: string;
+  /** For coordinators only */
+  ndisNumber?: string;
+  /** For coordinators only */
+  assignments?: Assignment[];
+};
+export type OfflineSnapshot = {
+  shifts: ShiftDetail[];
+  clients: Client[];
+};
 export type SavedReport = {
   id: string;
   shiftId: string;
@@ -2047,16 +2186,6 @@ export type BroadcastInput = {
   userIds?: string[];
   clientTempId?: string;
 };
-export type Assignment = {
-  workerId: string;
-  workerName: string;
-  clientId: string;
-  clientName: string;
-  clientSuburb: string;
-  clientPhotoUrl: string | null;
-  createdAt: string;
-  endedAt: string | null;
-};
 export type EndedAssignment = {
   workerId: string;
   workerName: string;
@@ -2070,33 +2199,6 @@ export type EndedAssignment = {
 };
 export type FutureShiftCount = {
   count: number;
-};
-export type Client = {
-  id: string;
-  orgId: string;
-  preferredName: string;
-  dob: string;
-  address: string;
-  suburb: string;
-  lat: number | null;
-  lng: number | null;
-  supportNeeds: string;
-  communication: string;
-  medicalAlerts: string;
-  emergencyContact: string;
-  goals: string;
-  photoUrl: string | null;
-  active: boolean;
-  /** Empty for a worker whose assignment has ended */
-  handovers: Handover[];
-  /** When a worker whose assignment has ended loses access to this profile */
-  accessEndsAt: string | null;
-  /** For coordinators only */
-  legalName?: string;
-  /** For coordinators only */
-  ndisNumber?: string;
-  /** For coordinators only */
-  assignments?: Assignment[];
 };
 export type ClientInput = {
   preferredName: string;
@@ -2416,6 +2518,132 @@ export type PayrollExport = {
   exportedByName: string;
   createdAt: string;
 };
+export type SeriesClash = {
+  date: string;
+  start: string;
+  end: string;
+  violations: AssignmentFinding[];
+};
+export type SeriesWarning = {
+  code:
+    | 'worker_inactive'
+    | 'shift_overlap'
+    | 'on_leave'
+    | 'screening_expired'
+    | 'shift_ended'
+    | 'former_worker'
+    | 'marked_unavailable'
+    | 'credential_expired'
+    | 'short_shift'
+    | 'daily_hours'
+    | 'daily_span'
+    | 'weekly_hours'
+    | 'short_rest_before'
+    | 'short_rest_after';
+  message: string;
+  dates: string[];
+};
+export type SeriesOutcome = {
+  /** The shifts that are created or follow the edit */
+  dates: string[];
+  /** Left open, because the worker isn't free */
+  clashes: SeriesClash[];
+  warnings: SeriesWarning[];
+  /** Daylight saving moves a time on these dates */
+  adjustedDates: string[];
+  /** Shifts that the new pattern does not include */
+  cancelledDates: string[];
+  /** Shifts still to finish that are left alone: edited singly, or started */
+  keptDates: string[];
+  /** Shifts that are taken from their current worker */
+  unassignedShiftCount: number;
+  /** The worker gains access to the client */
+  createsAssignment: boolean;
+};
+export type ShiftSeriesInput = {
+  /** Null leaves or makes the shifts open */
+  workerId?: string | null;
+  endDate?: string | null;
+  startTime: string;
+  /** On the next day when it is at or before startTime */
+  endTime: string;
+  sleepoverStartTime?: string | null;
+  sleepoverEndTime?: string | null;
+  weekdays: number[];
+  intervalWeeks: number;
+  tasks?: string[];
+  notes?: string;
+  clientTempId?: string;
+  clientId: string;
+  startDate: string;
+};
+export type SavedShiftSeries = {
+  id: string;
+  clientId: string;
+  clientName: string;
+  workerId: string | null;
+  workerName: string | null;
+  /** The first date of the current pattern */
+  startDate: string;
+  endDate: string | null;
+  startTime: string;
+  endTime: string;
+  sleepoverStartTime: string | null;
+  sleepoverEndTime: string | null;
+  weekdays: number[];
+  intervalWeeks: number;
+  tasks: string[];
+  notes: string;
+  /** Later shifts are created as their dates come near */
+  generatedThroughDate: string;
+  version: number;
+  outcome: SeriesOutcome;
+};
+export type ShiftSeries = {
+  id: string;
+  clientId: string;
+  clientName: string;
+  workerId: string | null;
+  workerName: string | null;
+  /** The first date of the current pattern */
+  startDate: string;
+  endDate: string | null;
+  startTime: string;
+  endTime: string;
+  sleepoverStartTime: string | null;
+  sleepoverEndTime: string | null;
+  weekdays: number[];
+  intervalWeeks: number;
+  tasks: string[];
+  notes: string;
+  /** Later shifts are created as their dates come near */
+  generatedThroughDate: string;
+  version: number;
+};
+export type ShiftSeriesPatch = {
+  /** Null leaves or makes the shifts open */
+  workerId?: string | null;
+  endDate?: string | null;
+  startTime?: string;
+  /** On the next day when it is at or before startTime */
+  endTime?: string;
+  sleepoverStartTime?: string | null;
+  sleepoverEndTime?: string | null;
+  weekdays?: number[];
+  intervalWeeks?: number;
+  tasks?: string[];
+  notes?: string;
+  /** The first shift of "this and later" */
+  fromShiftId: string;
+  version: number;
+};
+export type SeriesCancellation = {
+  /** The current version of the series */
+  version: number;
+  cancelledDates: string[];
+  /** Shifts still to finish that are left alone: edited singly, or started */
+  keptDates: string[];
+};
 export type Session = {
   token: string;
   user: CurrentUser;
@@ -2498,6 +2726,9 @@ export const {
   useImportClientsMutation,
   useImportUsersMutation,
   useSendTimesheetRemindersMutation,
+  useCreateShiftSeriesMutation,
+  useUpdateShiftSeriesMutation,
+  useCancelShiftSeriesMutation,
   useRequestSignInCodeMutation,
   useVerifySignInCodeMutation,
   useSignOutMutation,
