@@ -1,6 +1,7 @@
 import { createId } from '../../../server/src/database/columns.ts';
 import { shifts } from '../../../server/src/database/schema/shifts.ts';
 import { addMinutes, type Instant } from '../../../server/src/domain/instant.ts';
+import type { LocalDate } from '../../../server/src/domain/local-date.ts';
 import { upsertAssignment } from '../../../server/src/repositories/assignments.ts';
 import { CLIENT_ROUTINES } from './client-routines.ts';
 import type { ClientKey } from './clients.ts';
@@ -18,16 +19,20 @@ export interface PlannedShift {
   end: Instant;
   sleepoverStart?: Instant;
   sleepoverEnd?: Instant;
+  seriesId?: string;
+  seriesDate?: LocalDate;
   /** Workers who must stay free during the shift, because they request it. */
   applicants?: WorkerKey[];
 }
 
-export function planShift(
-  worker: WorkerKey | null,
+export type StaffedShift = PlannedShift & { worker: WorkerKey };
+
+export function planShift<Worker extends WorkerKey | null>(
+  worker: Worker,
   client: ClientKey,
   start: Instant,
   durationHours: number,
-): PlannedShift {
+): PlannedShift & { worker: Worker } {
   return { id: createId(), worker, client, start, end: addMinutes(start, durationHours * 60) };
 }
 

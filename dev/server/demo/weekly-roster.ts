@@ -1,12 +1,16 @@
+import { createId } from '../../../server/src/database/columns.ts';
+import { shiftSeries } from '../../../server/src/database/schema/shift-series.ts';
+import { addMinutes } from '../../../server/src/domain/instant.ts';
 import { getWeekday } from '../../../server/src/domain/local-date.ts';
-import type { LocalTime } from '../../../server/src/domain/time-zone.ts';
+import { toLocalDateTime, type LocalTime } from '../../../server/src/domain/time-zone.ts';
+import { CLIENT_ROUTINES } from './client-routines.ts';
 import type { ClientKey } from './clients.ts';
 import type { WorkerKey } from './people.ts';
-import type { DemoProvider } from './provider.ts';
-import { hasConflict, planShift, type PlannedShift } from './shift-plan.ts';
+import { TIME_ZONE, type DemoProvider } from './provider.ts';
+import { hasConflict, planShift, type PlannedShift, type StaffedShift } from './shift-plan.ts';
 
 const HISTORY_DAYS = 122;
-export const FUTURE_DAYS = 42;
+const FUTURE_DAYS = 42;
 
 type WeeklyPattern = [
   worker: WorkerKey,
@@ -37,22 +41,47 @@ const WEEKLY_PATTERNS: WeeklyPattern[] = [
   ['ruby', 'nina', [3], '10:00', 3],
 ];
 
-/** The regular shifts, by date, except any that conflicts with one of `reservedShifts`. */
-export function planWeeklyRoster(
-  { getDate, getInstant }: DemoProvider,
+/** Inserts the series of `pattern` and returns its occurrences, which are not yet inserted. */
+function seedSeries(provider: DemoProvider, pattern: WeeklyPattern): StaffedShift[] {
+  const { context, organization, users, clients, getDate, getInstant } = provider;
+  const [worker, client, weekdays, startTime, durationHours] = pattern;
+  const seriesId = createId();
+  const end = addMinutes(getInstant(0, startTime), durationHours * 60);
+  context.database
+    .insert(shiftSeries)
+    .values({
+      id: seriesId,
+      orgId: organization.id,
+      clientId: clients[client].id,
+      workerId: users[worker].id,
+      startDate: getDate(-HISTORY_DAYS),
+      endDate: getDate(FUTURE_DAYS),
+      generatedThroughDate: getDate(FUTURE_DAYS),
+      startTime,
+      endTime: toLocalDateTime(end, TIME_ZONE).time,
+      weekdays,
+      intervalWeeks: 1,
+      tasks: CLIENT_ROUTINES[client].tasks,
+      notes: CLIENT_ROUTINES[client].coordinatorNotes,
+      createdAt: organization.createdAt,
+    })
+    .run();
+
+  return Array.from({ length: HISTORY_DAYS + FUTURE_DAYS + 1 }, (_, index) => index - HISTORY_DAYS)
+    .filter((dayOffset) => weekdays.includes(getWeekday(getDate(dayOffset))))
+    .map((dayOffset) => ({
+      ...planShift(worker, client, getInstant(dayOffset, startTime), durationHours),
+      seriesId,
+      seriesDate: getDate(dayOffset),
+    }));
+}
+
+/** Inserts every series, and returns the occurrences that conflict with none of `reservedShifts`. */
+export function seedWeeklyRoster(
+  provider: DemoProvider,
   reservedShifts: PlannedShift[],
-): PlannedShift[] {
-  const plannedShifts: PlannedShift[] = [];
-  for (let dayOffset = -HISTORY_DAYS; dayOffset <= FUTURE_DAYS; dayOffset += 1) {
-    const weekday = getWeekday(getDate(dayOffset));
-    for (const [worker, client, weekdays, startTime, durationHours] of WEEKLY_PATTERNS) {
-      if (!weekdays.includes(weekday)) continue;
-      plannedShifts.push(
-        planShift(worker, client, getInstant(dayOffset, startTime), durationHours),
-      );
-    }
-  }
-  return plannedShifts.filter(
+): StaffedShift[] {
+  return WEEKLY_PATTERNS.flatMap((pattern) => seedSeries(provider, pattern)).filter(
     (shift) => !reservedShifts.some((reserved) => hasConflict(shift, reserved)),
   );
 }
