@@ -12,7 +12,7 @@ const layerZones = LAYERS.slice(1).map((layer, index) => ({
 }));
 
 export default defineConfig(
-  { ignores: ['dist', 'data', 'bench/data'] },
+  { ignores: ['dist', '.test-build', 'data', 'bench/data'] },
   eslint.configs.recommended,
   typescriptEslint.configs.strict,
   {
