@@ -1,4 +1,6 @@
 import { describe, expect, it } from 'vitest';
+import { shiftSeries } from '../src/database/schema/shift-series.ts';
+import { timesheets } from '../src/database/schema/timesheets.ts';
 import { buildClockBody, createProvider } from './support/factories.ts';
 import { buildTimes, setUpStaffing } from './support/staffing.ts';
 
@@ -197,6 +199,62 @@ describe('PATCH /shifts/:id', () => {
     const response = await coordinator.api.patch(`/shifts/${id}`, { version: 2, workerId: null });
 
     expect(response.body.code).toBe('shift_clocked');
+  });
+
+  it('applies the clock-in of a former worker who is given the shift back', async () => {
+    const { coordinator, worker, createShift } = await setUpStaffing();
+    const url = `/shifts/${createShift().id}`;
+    await coordinator.api.patch(url, { version: 1, workerId: null });
+    await worker.api.post(`${url}/clock`, buildClockBody()).expect(201);
+
+    const response = await coordinator.api.patch(url, { version: 2, workerId: worker.id });
+
+    expect(response.body).toMatchObject({
+      status: 'in_progress',
+      clockInAt: '2027-01-10T21:50:00.000Z',
+    });
+  });
+
+  it('keeps the times of a shift with a submitted timesheet', async () => {
+    const { server, coordinator, worker, createShift } = await setUpStaffing();
+    const { id, orgId, start, end } = createShift({ status: 'completed' });
+    const totals = { breakMin: 0, km: 0, workedMin: 240, hours: 4 };
+    const timesheet = {
+      id,
+      orgId,
+      shiftId: id,
+      workerId: worker.id,
+      shiftStart: start,
+      start,
+      end,
+    };
+    server.database
+      .insert(timesheets)
+      .values({ ...timesheet, ...totals, status: 'submitted', updatedAt: end })
+      .run();
+
+    const response = await coordinator.api.patch(`/shifts/${id}`, { version: 1, ...TUESDAY });
+
+    expect(response.body.code).toBe('timesheet_locked');
+  });
+
+  it('detaches an edited shift from its series', async () => {
+    const { server, coordinator, client, createShift, getShift } = await setUpStaffing();
+    const pattern = { startTime: '09:00', endTime: '13:00', weekdays: [1], intervalWeeks: 1 };
+    const dates = {
+      startDate: '2027-01-11',
+      generatedThroughDate: '2027-01-11',
+      createdAt: client.createdAt,
+    };
+    server.database
+      .insert(shiftSeries)
+      .values({ id: 'series-1', orgId: client.orgId, clientId: client.id, ...pattern, ...dates })
+      .run();
+    const { id } = createShift({ seriesId: 'series-1', seriesDate: '2027-01-11' });
+
+    await coordinator.api.patch(`/shifts/${id}`, { version: 1, notes: 'Side gate.' });
+
+    expect(getShift(id)?.isDetached).toBe(true);
   });
 
   it('keeps the version when nothing differs', async () => {

@@ -1,4 +1,4 @@
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { Database } from '../database/connection.ts';
 import { users, type UserRow } from '../database/schema/users.ts';
 import type { Role } from '../domain/enums.ts';
@@ -23,10 +23,12 @@ export function findUser(database: Database, orgId: string, userId: string): Use
 }
 
 export function listUsersById(database: Database, orgId: string, userIds: string[]): UserRow[] {
+  // The unary plus keeps SQLite on the primary key instead of reading the organization's users.
+  const isInOrganization = sql`+${users.orgId} = ${orgId}`;
   return database
     .select()
     .from(users)
-    .where(and(eq(users.orgId, orgId), inArray(users.id, userIds)))
+    .where(and(isInOrganization, inArray(users.id, userIds)))
     .all();
 }
 

@@ -5,7 +5,7 @@ import { calculateMinutesBetween } from '../domain/instant.ts';
 import { validateShiftRelease } from '../domain/shift.ts';
 import { normalizeSearchText } from '../domain/text.ts';
 import { formatShiftTimes } from '../domain/time-format.ts';
-import { assertValidFields, BusinessRuleError, ConflictError } from '../errors.ts';
+import { assertValidFields, ConflictError } from '../errors.ts';
 import { requireClient } from '../policies/records.ts';
 import { readShift, requireHeldShift } from '../policies/shifts.ts';
 import { listCandidateRows } from '../repositories/shift-candidates.ts';

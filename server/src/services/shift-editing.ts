@@ -28,11 +28,12 @@ import {
   alertUnassignedWorkers,
   cancelShifts,
   ensureAssignment,
+  getAssignmentChanges,
   settleRequests,
   storeShift,
 } from './shift-staffing.ts';
 
-function assertClientActive(context: RequestContext, clientId: string): void {
+export function assertClientActive(context: RequestContext, clientId: string): void {
   if (!requireClient(context, clientId).active) {
     throw new BusinessRuleError(
       'client_inactive',
@@ -135,7 +136,10 @@ function applyWorkerChange(context: RequestContext, shift: ShiftRow, changes: Sh
   const edited = applyShiftChanges(
     context,
     shift,
-    { ...changes, status: workerId ? 'assigned' : 'open' },
+    {
+      ...changes,
+      ...(workerId ? getAssignmentChanges(context, shift, workerId) : { status: 'open' }),
+    },
     { action: workerId ? 'shift.assigned' : 'shift.reopened' },
   );
   alertUnassignedWorkers(context, [shift]);

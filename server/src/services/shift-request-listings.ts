@@ -71,6 +71,7 @@ function assessRequests(
 }
 
 function toShiftRequests(context: RequestContext, listings: RequestListing[]): ShiftRequest[] {
+  if (listings.length === 0) return [];
   const requests = attachShifts(context, listings);
   const isCoordinator = context.caller.role === 'coordinator';
   const assessments = assessRequests(

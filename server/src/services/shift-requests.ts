@@ -20,7 +20,12 @@ import { createOnce, type CreateResult } from './idempotency.ts';
 import { alertAffectedWorkers } from './shift-alerts.ts';
 import { applyShiftChanges } from './shift-changes.ts';
 import { readShiftRequest, requireRequest } from './shift-request-listings.ts';
-import { closeRequest, ensureAssignment, settleRequests } from './shift-staffing.ts';
+import {
+  closeRequest,
+  ensureAssignment,
+  getAssignmentChanges,
+  settleRequests,
+} from './shift-staffing.ts';
 
 /** Refuses a shift that a worker can no longer request. */
 export function assertShiftAvailable(shift: Pick<ShiftRow, 'status' | 'end'>, now: Instant): void {
@@ -40,7 +45,7 @@ function assertPending({ status, reviewerName, workerName }: RequestListing): vo
 }
 
 /** An unfilled shift is `requested` exactly while it has a pending request. */
-function updateRequestedStatus(context: RequestContext, shiftId: string): void {
+export function updateRequestedStatus(context: RequestContext, shiftId: string): void {
   const shift = requireShift(context, shiftId);
   const isRequested = listPendingRequests(context.database, shift.orgId, shiftId).length > 0;
   applyShiftChanges(
@@ -101,7 +106,7 @@ function approveRequest(context: RequestContext, request: RequestListing, commen
   const assignedShift = applyShiftChanges(
     context,
     shift,
-    { workerId, status: 'assigned', isDetached: shift.seriesId !== null },
+    { ...getAssignmentChanges(context, shift, workerId), isDetached: shift.seriesId !== null },
     { action: 'shift.assigned', reason: comment },
   );
   settleRequests(context, assignedShift, comment);

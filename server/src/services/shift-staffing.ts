@@ -5,8 +5,10 @@ import type { ShiftRequestRow } from '../database/schema/shift-requests.ts';
 import type { ShiftRow } from '../database/schema/shifts.ts';
 import { isAssignmentActive } from '../domain/client-access.ts';
 import { findAssignment, upsertAssignment } from '../repositories/assignments.ts';
+import { listClockEvents } from '../repositories/clock-events.ts';
 import { listPendingRequests, updateShiftRequest } from '../repositories/shift-requests.ts';
 import { insertShift, type NewShift } from '../repositories/shift-staffing.ts';
+import type { ShiftChanges } from '../repositories/shifts.ts';
 import { recordAuditEvent } from './audit.ts';
 import { alertAffectedWorkers, type AffectedShift } from './shift-alerts.ts';
 import { applyShiftChanges } from './shift-changes.ts';
@@ -38,6 +40,24 @@ export function ensureAssignment(
   if (isAssignmentActive(findAssignment(database, organization.id, key))) return;
   upsertAssignment(database, organization.id, key, clock.now());
   recordAuditEvent(context, { action: 'assignment.created', entityId: clientId, newValues: key });
+}
+
+/**
+ * The changes that give a shift to a worker. Clock events that they synced while the shift was not
+ * theirs now take effect: they cannot clock twice, so the shift could otherwise never complete.
+ */
+export function getAssignmentChanges(
+  { database }: OrganizationContext,
+  shift: ShiftRow,
+  workerId: string,
+): ShiftChanges {
+  const events = listClockEvents(database, shift.orgId, shift.id).filter(
+    (event) => event.workerId === workerId,
+  );
+  const clockInAt = events.find(({ kind }) => kind === 'in')?.deviceAt;
+  const clockOutAt = events.find(({ kind }) => kind === 'out')?.deviceAt;
+  if (!clockInAt) return { workerId, status: 'assigned' };
+  return { workerId, status: clockOutAt ? 'completed' : 'in_progress', clockInAt, clockOutAt };
 }
 
 /** Ends a pending request. It neither changes the shift nor sends an alert. */
@@ -124,8 +144,8 @@ export function reopenShifts(
   );
 }
 
-/** Cancels and returns the shifts that are not completed or cancelled. Their workers see `reason`. */
-export function cancelShifts(
+/** Like `cancelShifts`, for a caller that sends the shifts' workers its own alert. */
+export function cancelShiftsWithoutAlert(
   context: OrganizationContext,
   shifts: ShiftRow[],
   reason: string,
@@ -142,6 +162,16 @@ export function cancelShifts(
       applyShiftChanges(context, shift, changes, { action: 'shift.cancelled', reason }),
     );
   rejectPendingRequests(context, cancelledShifts, 'The shift was cancelled.');
+  return cancelledShifts;
+}
+
+/** Cancels and returns the shifts that are not completed or cancelled. Their workers see `reason`. */
+export function cancelShifts(
+  context: OrganizationContext,
+  shifts: ShiftRow[],
+  reason: string,
+): ShiftRow[] {
+  const cancelledShifts = cancelShiftsWithoutAlert(context, shifts, reason);
   alertAffectedWorkers(
     context,
     cancelledShifts.map((shift) => ({ workerId: shift.workerId, shift })),
