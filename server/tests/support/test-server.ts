@@ -4,6 +4,7 @@ import type { AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { onTestFinished } from 'vitest';
+import { getDataPaths } from '../../src/adapters/data-directory.ts';
 import { createLogger } from '../../src/adapters/logger.ts';
 import type { Email } from '../../src/adapters/mailer.ts';
 import { createDiskPhotoStorage } from '../../src/adapters/photo-storage.ts';
@@ -16,8 +17,8 @@ import { createApiClient } from './api-client.ts';
 /** Monday 11 January 2027, 8:50 am in Sydney. */
 const DEFAULT_NOW = '2027-01-10T21:50:00.000Z';
 
-/** Starts the real app on loopback with an in-memory database, and stops it after the test. */
-export async function createTestServer({ now = DEFAULT_NOW } = {}) {
+/** Starts the real app on loopback with an in-memory database by default, and stops it after the test. */
+export async function createTestServer({ now = DEFAULT_NOW, isDatabaseOnDisk = false } = {}) {
   let currentTime = new Date(now).toISOString();
   const sentEmails: Email[] = [];
   const logLines: string[] = [];
@@ -30,7 +31,9 @@ export async function createTestServer({ now = DEFAULT_NOW } = {}) {
       DATA_DIRECTORY: dataDirectory,
     }),
     clock: { now: () => currentTime },
-    database: openDatabase(':memory:'),
+    database: openDatabase(
+      isDatabaseOnDisk ? getDataPaths(dataDirectory).databaseFile : ':memory:',
+    ),
     logger: createLogger('info', { write: (line) => void logLines.push(line) }),
     mailer: { sendEmail: async (email) => void sentEmails.push(email) },
     photoStorage: createDiskPhotoStorage(path.join(dataDirectory, 'photos')),
