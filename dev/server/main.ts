@@ -16,6 +16,7 @@ import { createAdjustableClock } from './adjustable-clock.ts';
 import { allowAnyOrigin } from './allow-any-origin.ts';
 import { seedDatabase } from './demo/seed-database.ts';
 import { createDevRouter } from './dev-routes.ts';
+import { startDemoOidcProvider } from './oidc-provider.ts';
 import { startSmtpReceiver } from './smtp-receiver.ts';
 
 // The listeners stay installed, because a terminal and a parent process may each send a signal.
@@ -35,6 +36,8 @@ const config = parseConfig({
   SMTP_URL: smtpReceiver.url,
   MAIL_FROM: 'Alongside <roster@example.org>',
   PUBLIC_URL: 'http://127.0.0.1',
+  // Single sign-on redirects only to a listed origin.
+  CORS_ORIGINS: process.env.CORS_ORIGINS ?? 'http://localhost:8082,http://127.0.0.1:8082',
 });
 const context = {
   config,
@@ -54,12 +57,14 @@ const httpServer = createServer(app).listen(config.port, config.host);
 await once(httpServer, 'listening');
 const { port } = httpServer.address() as AddressInfo;
 config.publicUrl = `http://127.0.0.1:${port}`;
+const stopOidcProvider = await startDemoOidcProvider(context);
 const stopJobs = startJobs(context);
 console.log(`API listening on http://${config.host}:${port}`);
 
 await shutdownSignal;
 httpServer.close();
 httpServer.closeAllConnections();
+stopOidcProvider();
 await stopJobs();
 await smtpReceiver.stop();
 context.database.$client.close();
