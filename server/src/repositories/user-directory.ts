@@ -2,7 +2,7 @@ import { and, eq, gt, lte, min, ne, or, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../database/connection.ts';
 import { credentials } from '../database/schema/credentials.ts';
 import { shiftRequests, type ShiftRequestRow } from '../database/schema/shift-requests.ts';
-import { shifts, type ShiftRow } from '../database/schema/shifts.ts';
+import { shifts } from '../database/schema/shifts.ts';
 import { users, type UserRow } from '../database/schema/users.ts';
 import type { Role } from '../domain/enums.ts';
 import type { Instant } from '../domain/instant.ts';
@@ -141,16 +141,14 @@ export function listUpcomingShiftListings(
     .all({ viewerId: workerId });
 }
 
-/** Lists the worker's pending requests, each with its shift. */
-export function listRequestedShifts(
+export function listWorkerPendingRequests(
   database: Database,
   orgId: string,
   workerId: string,
-): { request: ShiftRequestRow; shift: ShiftRow }[] {
+): ShiftRequestRow[] {
   return database
-    .select({ request: shiftRequests, shift: shifts })
+    .select()
     .from(shiftRequests)
-    .innerJoin(shifts, eq(shifts.id, shiftRequests.shiftId))
     .where(
       and(
         eq(shiftRequests.orgId, orgId),

@@ -43,7 +43,10 @@ function listFutureShifts(context: RequestContext, filter: CheckedFilter): Shift
   return listUnstartedShifts(database, organization.id, { ...filter, now: clock.now() });
 }
 
-function assertAssignable(context: RequestContext, { workerId, clientId }: AssignmentKey): void {
+function assertActiveWorkerAndClient(
+  context: RequestContext,
+  { workerId, clientId }: AssignmentKey,
+): void {
   const worker = requireUser(context, workerId);
   const client = requireClient(context, clientId);
   if (worker.role !== 'worker') {
@@ -65,7 +68,7 @@ export function createAssignment(
   { clientTempId, ...key }: CreateAssignmentBody,
 ): CreateResult<Assignment> {
   return createOnce(context, 'createAssignment', clientTempId, () => {
-    assertAssignable(context, key);
+    assertActiveWorkerAndClient(context, key);
     ensureAssignment(context, key.workerId, key.clientId);
     return requireRecord(findAssignmentListing(context.database, context.organization.id, key));
   });
