@@ -78,6 +78,28 @@ function getNextOccurrence(time: LocalTime, after: LocalDateTime): LocalDateTime
   return { time, date: time > after.time ? after.date : addDays(after.date, 1) };
 }
 
+/** Gives each wall-clock time of a shift its date. */
+export function getLocalBoundaries({
+  date,
+  startTime,
+  endTime,
+  endDate,
+  sleepover,
+}: LocalShiftTimes): {
+  start: LocalDateTime;
+  end: LocalDateTime;
+  sleepoverStart?: LocalDateTime;
+  sleepoverEnd?: LocalDateTime;
+} {
+  const start = { date, time: startTime };
+  const end = endDate ? { date: endDate, time: endTime } : getNextOccurrence(endTime, start);
+  const sleepoverStart =
+    sleepover &&
+    (sleepover.startTime === startTime ? start : getNextOccurrence(sleepover.startTime, start));
+  const sleepoverEnd = sleepoverStart && getNextOccurrence(sleepover.endTime, sleepoverStart);
+  return { start, end, sleepoverStart, sleepoverEnd };
+}
+
 function validateLocalTime(local: LocalDateTime | undefined, timeZone: string): string | undefined {
   if (!local || existsInTimeZone(local, timeZone)) return undefined;
   return `There's no ${formatLocalTime(local.time)} on ${formatLocalDate(local.date)}, because daylight saving starts. Choose another time.`;
@@ -88,16 +110,10 @@ function validateLocalTime(local: LocalDateTime | undefined, timeZone: string): 
  * one that it repeats takes its first occurrence. `times` is null when there is an error.
  */
 export function resolveShiftTimes(
-  { date, startTime, endTime, endDate, sleepover }: LocalShiftTimes,
+  localTimes: LocalShiftTimes,
   timeZone: string,
 ): { times: Required<ShiftTimes> | null; fieldErrors: FieldErrors<keyof ShiftTimes> } {
-  const start = { date, time: startTime };
-  const end = endDate ? { date: endDate, time: endTime } : getNextOccurrence(endTime, start);
-  const sleepoverStart =
-    sleepover &&
-    (sleepover.startTime === startTime ? start : getNextOccurrence(sleepover.startTime, start));
-  const sleepoverEnd = sleepoverStart && getNextOccurrence(sleepover.endTime, sleepoverStart);
-
+  const { start, end, sleepoverStart, sleepoverEnd } = getLocalBoundaries(localTimes);
   const localTimeErrors = {
     start: validateLocalTime(start, timeZone),
     end: validateLocalTime(end, timeZone),

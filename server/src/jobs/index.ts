@@ -3,6 +3,7 @@ import { sendIncidentDeadlineAlerts } from '../services/reportable-incidents.ts'
 import { sendQueuedEmails } from '../services/email-sending.ts';
 import { createShiftReminders } from '../services/shift-reminders.ts';
 import { deleteExpiredSignInData } from '../services/sign-in.ts';
+import { extendShiftSeries } from './extend-shift-series.ts';
 import { runForEachOrganization, type Job } from './job.ts';
 
 export const jobs: Job[] = [
@@ -24,4 +25,5 @@ export const jobs: Job[] = [
     schedule: '* * * * *',
     run: (context) => runForEachOrganization(context, createShiftReminders),
   },
+  { name: 'extend-shift-series', schedule: '37 * * * *', run: extendShiftSeries },
 ];

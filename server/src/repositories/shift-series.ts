@@ -6,12 +6,11 @@ import type { LocalDate } from '../domain/local-date.ts';
 
 export type SeriesChanges = Partial<Omit<ShiftSeriesRow, 'id' | 'orgId' | 'createdAt'>>;
 
-function listSeries(database: Database, orgId: string, condition?: SQL): ShiftSeriesRow[] {
+function selectSeries(database: Database, orgId: string, condition: SQL | undefined) {
   return database
     .select()
     .from(shiftSeries)
-    .where(and(eq(shiftSeries.orgId, orgId), condition))
-    .all();
+    .where(and(eq(shiftSeries.orgId, orgId), condition));
 }
 
 export function insertSeries(
@@ -31,7 +30,7 @@ export function findSeries(
   orgId: string,
   seriesId: string,
 ): ShiftSeriesRow | undefined {
-  return listSeries(database, orgId, eq(shiftSeries.id, seriesId))[0];
+  return selectSeries(database, orgId, eq(shiftSeries.id, seriesId)).get();
 }
 
 export function updateSeries(
@@ -53,7 +52,7 @@ export function listOngoingSeries(
   orgId: string,
   { workerId, clientId, today }: { workerId?: string; clientId?: string; today: LocalDate },
 ): ShiftSeriesRow[] {
-  return listSeries(
+  return selectSeries(
     database,
     orgId,
     and(
@@ -61,7 +60,7 @@ export function listOngoingSeries(
       clientId === undefined ? undefined : eq(shiftSeries.clientId, clientId),
       or(isNull(shiftSeries.endDate), gte(shiftSeries.endDate, today)),
     ),
-  );
+  ).all();
 }
 
 /** The series that may have an occurrence on or before `horizonDate` that is not yet created. */
@@ -69,15 +68,18 @@ export function listSeriesToExtend(
   database: Database,
   orgId: string,
   horizonDate: LocalDate,
+  limit: number,
 ): ShiftSeriesRow[] {
-  return listSeries(
+  return selectSeries(
     database,
     orgId,
     and(
       lt(shiftSeries.generatedThroughDate, horizonDate),
       or(isNull(shiftSeries.endDate), gt(shiftSeries.endDate, shiftSeries.generatedThroughDate)),
     ),
-  );
+  )
+    .limit(limit)
+    .all();
 }
 
 /** The shifts of a series from the occurrence on `fromDate` onwards, in date order. */

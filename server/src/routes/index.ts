@@ -13,6 +13,7 @@ import { credentialRoutes } from './credentials.ts';
 import { availabilityRoutes } from './availability.ts';
 import { dashboardRoutes } from './dashboard.ts';
 import { leaveRoutes } from './leave.ts';
+import { shiftSeriesRoutes } from './shift-series.ts';
 import { healthRoutes } from './health.ts';
 import { incidentRoutes } from './incidents.ts';
 import { importRoutes } from './imports.ts';
@@ -57,6 +58,7 @@ export const routes: Route[] = [
   ...importRoutes,
   ...payrollRoutes,
   ...auditExportRoutes,
+  ...shiftSeriesRoutes,
   ...authRoutes,
   ...ssoRoutes,
   ...healthRoutes,

@@ -72,14 +72,16 @@ export function validateAssignments<Proposal extends ProposedAssignment>(
 
 /**
  * Validates shifts that one worker is to take together, such as a series. Each shift without a
- * violation counts against the later ones, and replaces the stored shift that has its `id`.
+ * violation counts against the later ones, and replaces the stored shift that has its `id`. The
+ * stored shifts in `removedShiftIds` are about to be cancelled, so they do not count.
  */
 export function validateAssignmentSequence<Shift extends ProposedShift>(
   context: OrganizationContext,
   workerId: string,
   shifts: Shift[],
+  removedShiftIds: string[] = [],
 ): ({ shift: Shift } & AssignmentValidation)[] {
-  const replacedIds = new Set(shifts.map(({ id }) => id));
+  const replacedIds = new Set([...shifts.map(({ id }) => id), ...removedShiftIds]);
   const acceptedShifts: ProposedShift[] = [];
   const proposals = shifts.map((shift) => ({ workerId, shift }));
   return loadSchedules(context, proposals).map(({ proposal: { shift }, calendar, schedule }) => {

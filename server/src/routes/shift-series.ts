@@ -1,0 +1,97 @@
+import { defineCreateRoute, defineRoute } from '../http/route.ts';
+import { idParamsSchema } from '../schemas/fields.ts';
+import {
+  cancelSeriesBodySchema,
+  createSeriesBodySchema,
+  fromShiftSchema,
+  savedSeriesSchema,
+  seriesCancellationSchema,
+  seriesOutcomeSchema,
+  shiftSeriesSchema,
+  updateSeriesBodySchema,
+} from '../schemas/shift-series.ts';
+import {
+  cancelSeries,
+  editSeries,
+  previewSeriesCancellation,
+  previewSeriesEdit,
+} from '../services/series-editing.ts';
+import { createSeries, getSeries, previewSeries } from '../services/shift-series.ts';
+
+export const shiftSeriesRoutes = [
+  defineRoute({
+    operationId: 'previewShiftSeries',
+    summary: 'Report what creating a repeating shift would do, and write nothing',
+    method: 'post',
+    path: '/shift-series/preview',
+    access: 'coordinator',
+    body: createSeriesBodySchema,
+    response: seriesOutcomeSchema,
+    handle: ({ context, body }) => previewSeries(context, body),
+  }),
+  defineCreateRoute({
+    operationId: 'createShiftSeries',
+    summary: 'Create a repeating shift with its first 26 weeks; a clash is created open',
+    method: 'post',
+    path: '/shift-series',
+    access: 'coordinator',
+    body: createSeriesBodySchema,
+    response: savedSeriesSchema,
+    handle: ({ context, body }) => createSeries(context, body),
+  }),
+  defineRoute({
+    operationId: 'getShiftSeries',
+    summary: "Get a repeating shift's current pattern",
+    method: 'get',
+    path: '/shift-series/:id',
+    access: 'coordinator',
+    params: idParamsSchema,
+    response: shiftSeriesSchema,
+    handle: ({ context, params }) => getSeries(context, params.id),
+  }),
+  defineRoute({
+    operationId: 'previewShiftSeriesUpdate',
+    summary: 'Report what editing a shift and the later ones would do, and write nothing',
+    method: 'post',
+    path: '/shift-series/:id/preview',
+    access: 'coordinator',
+    params: idParamsSchema,
+    body: updateSeriesBodySchema,
+    response: seriesOutcomeSchema,
+    handle: ({ context, params, body }) => previewSeriesEdit(context, params.id, body),
+  }),
+  defineRoute({
+    operationId: 'updateShiftSeries',
+    summary: 'Edit a shift and the later ones, except those edited singly or started',
+    method: 'patch',
+    path: '/shift-series/:id',
+    access: 'coordinator',
+    params: idParamsSchema,
+    body: updateSeriesBodySchema,
+    response: savedSeriesSchema,
+    handle: ({ context, params, body }) => editSeries(context, params.id, body),
+  }),
+  defineRoute({
+    operationId: 'previewShiftSeriesCancellation',
+    summary: 'Report which shifts cancelling a shift and the later ones would cancel and keep',
+    method: 'get',
+    path: '/shift-series/:id/cancel/preview',
+    access: 'coordinator',
+    params: idParamsSchema,
+    query: fromShiftSchema,
+    response: seriesCancellationSchema,
+    handle: ({ context, params, query }) =>
+      previewSeriesCancellation(context, params.id, query.fromShiftId),
+  }),
+  defineRoute({
+    operationId: 'cancelShiftSeries',
+    summary: 'Cancel a shift and the later ones, except those edited singly or started',
+    method: 'post',
+    path: '/shift-series/:id/cancel',
+    access: 'coordinator',
+    params: idParamsSchema,
+    body: cancelSeriesBodySchema,
+    response: seriesCancellationSchema,
+    handle: ({ context, params, body }) => cancelSeries(context, params.id, body),
+  }),
+];
