@@ -1,4 +1,4 @@
-import { and, eq, getTableColumns, isNull, lte, ne, or } from 'drizzle-orm';
+import { and, eq, getTableColumns, isNull, lte, ne, or, sql } from 'drizzle-orm';
 import type { Database } from '../database/connection.ts';
 import { credentials, type CredentialRow } from '../database/schema/credentials.ts';
 import { users } from '../database/schema/users.ts';
@@ -27,10 +27,11 @@ export function listWorkerCredentials(
   orgId: string,
   workerId: string,
 ): CredentialRow[] {
+  // The unary plus keeps SQLite on the worker's index.
   return database
     .select()
     .from(credentials)
-    .where(and(eq(credentials.orgId, orgId), eq(credentials.workerId, workerId)))
+    .where(and(sql`+${credentials.orgId} = ${orgId}`, eq(credentials.workerId, workerId)))
     .all();
 }
 

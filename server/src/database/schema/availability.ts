@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { check, index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { check, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { organizations } from './organizations.ts';
 import { users } from './users.ts';
 
@@ -21,7 +21,6 @@ export const unavailablePeriods = sqliteTable(
   },
   (table) => [
     primaryKey({ columns: [table.workerId, table.weekday, table.startTime] }),
-    index('unavailable_periods_organization').on(table.orgId),
     check('unavailable_periods_weekday', sql`${table.weekday} between 1 and 7`),
     check('unavailable_periods_times', sql`${table.endTime} > ${table.startTime}`),
   ],
