@@ -45,7 +45,6 @@ CREATE TABLE `unavailable_periods` (
 	CONSTRAINT "unavailable_periods_times" CHECK("unavailable_periods"."end_time" > "unavailable_periods"."start_time")
 );
 --> statement-breakpoint
-CREATE INDEX `unavailable_periods_organization` ON `unavailable_periods` (`org_id`);--> statement-breakpoint
 CREATE TABLE `assignments` (
 	`org_id` text NOT NULL,
 	`worker_id` text NOT NULL,
