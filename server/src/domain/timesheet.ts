@@ -10,7 +10,7 @@ import {
 } from './period.ts';
 import { isBlank, validateTextLength } from './text.ts';
 
-export const ADJUSTMENT_TOLERANCE_MINUTES = 5;
+const ADJUSTMENT_TOLERANCE_MINUTES = 5;
 const MAX_KM = 1_000;
 // Above the longest shift, which can start early and run late; low enough to catch a wrong date.
 const MAX_TIMESHEET_HOURS = 72;

@@ -3,13 +3,12 @@ import { createId } from '../database/columns.ts';
 import { getClockInWindowState } from '../domain/clock.ts';
 import { validateManualClockEvent } from '../domain/manual-clock-event.ts';
 import { formatShiftTimes } from '../domain/time-format.ts';
-import { assertValidFields, BusinessRuleError, ConflictError, requireRecord } from '../errors.ts';
-import { requireOwnShift } from '../policies/shifts.ts';
+import { assertValidFields, BusinessRuleError, ConflictError } from '../errors.ts';
+import { requireOwnShift, requireShift } from '../policies/shifts.ts';
 import {
   deleteClockCorrectionRequests,
   insertClockCorrectionRequest,
 } from '../repositories/clock-correction-requests.ts';
-import { findShift } from '../repositories/shifts.ts';
 import type {
   ClockCorrectionBody,
   ClockCorrectionRequest,
@@ -29,7 +28,7 @@ export function recordManualClockEvent(
   const { database, clock, organization, caller } = context;
   const { kind, deviceAt } = body;
   return createOnce(context, 'recordManualClockEvent', body.clientTempId, () => {
-    const shift = requireRecord(findShift(database, organization.id, shiftId));
+    const shift = requireShift(context, shiftId);
     if (!shift.workerId) {
       throw new BusinessRuleError('shift_unfilled', 'Give this shift to a worker first.');
     }

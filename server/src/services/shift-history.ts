@@ -1,5 +1,5 @@
 import type { RequestContext } from '../context.ts';
-import { requireVisibleShift } from '../policies/shifts.ts';
+import { requireShift } from '../policies/shifts.ts';
 import { listShiftAuditEvents } from '../repositories/shift-history.ts';
 import { toPage, type Page, type PageRequest } from '../schemas/pagination.ts';
 import type { ShiftHistoryEntry } from '../schemas/shift-history.ts';
@@ -11,7 +11,7 @@ export function listShiftHistory(
   page: PageRequest,
 ): Page<ShiftHistoryEntry> {
   const { database, organization } = context;
-  const shift = requireVisibleShift(context, shiftId);
+  const shift = requireShift(context, shiftId);
   const entries = listShiftAuditEvents(database, organization.id, shift.id, page).map((event) => ({
     id: String(event.id),
     at: event.createdAt,
