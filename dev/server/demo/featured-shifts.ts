@@ -1,18 +1,22 @@
-import { addMinutes, MINUTE_MS } from '../../../server/src/domain/instant.ts';
+import { addMinutes, MINUTE_MS, type Instant } from '../../../server/src/domain/instant.ts';
 import type { DemoProvider } from './provider.ts';
 import { planShift } from './shift-plan.ts';
+
+function roundToMinutes(instant: Instant, stepMinutes: number): Instant {
+  const stepMs = stepMinutes * MINUTE_MS;
+  return new Date(Math.round(Date.parse(instant) / stepMs) * stepMs).toISOString();
+}
 
 /**
  * The shifts that each show one feature. They are relative to the current time, and none of them
  * conflicts with another at any time of day. The weekly roster leaves room for them.
  */
 export function planFeaturedShifts({ now, getInstant }: DemoProvider) {
-  const currentMinute = new Date(Math.ceil(Date.parse(now) / MINUTE_MS) * MINUTE_MS).toISOString();
-  const currentHour = `${now.slice(0, 13)}:00:00.000Z`;
+  const roundedNow = roundToMinutes(now, 5);
   return {
-    startingSoon: planShift('mia', 'jack', addMinutes(currentMinute, 10), 4),
-    inProgress: planShift('sione', 'tane', addMinutes(currentHour, -60), 5),
-    notClockedIn: planShift('tom', 'george', addMinutes(currentMinute, -20), 3),
+    startingSoon: planShift('mia', 'jack', addMinutes(roundedNow, 10), 4),
+    inProgress: planShift('sione', 'tane', addMinutes(roundToMinutes(now, 30), -90), 5),
+    notClockedIn: planShift('tom', 'george', addMinutes(roundedNow, -20), 3),
     neverClocked: planShift('mia', 'elena', getInstant(-5, '15:30'), 2.5),
     sentBack: planShift('mia', 'priya', getInstant(-3, '09:00'), 6),
     outsideRadius: planShift('arjun', 'omar', getInstant(-2, '10:00'), 4),
