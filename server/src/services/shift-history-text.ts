@@ -25,6 +25,7 @@ const TITLES: Record<string, string> = {
   'shift.reopened': 'Shift reopened',
   'shift.released': "Worker can't make it",
   'shift.cancelled': 'Shift cancelled',
+  'shift.removed_from_series': 'Removed from its repeating shift',
   'shift.clock_correction_requested': 'Asked for a missing clock time to be recorded',
   'shift_request.created': 'Shift requested',
   'shift_request.approved': 'Request approved',
