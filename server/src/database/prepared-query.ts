@@ -29,3 +29,15 @@ export function createRowPlaceholders<Table extends SQLiteTable>(
   const entries = Object.keys(getTableColumns(table)).map((name) => [name, sql.placeholder(name)]);
   return Object.fromEntries(entries);
 }
+
+/** A value for every placeholder of `createRowPlaceholders`: the given one, else the default or null. */
+export function fillColumnDefaults(
+  table: SQLiteTable,
+  values: Record<string, unknown>,
+): Record<string, unknown> {
+  const entries = Object.entries(getTableColumns(table)).map(([name, column]) => [
+    name,
+    values[name] ?? column.default ?? null,
+  ]);
+  return Object.fromEntries(entries);
+}

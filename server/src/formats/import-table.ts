@@ -157,10 +157,13 @@ export async function readImportTable(
   };
 }
 
+/** Text pasted from other programs can hold no-break spaces and invisible characters. */
 export function getCellText(row: SheetRow, { cellIndexes }: MatchedColumn): string {
   return cellIndexes
     .map((index) => row.cells[index]?.trim())
     .join(' ')
+    .replaceAll('\u00A0', ' ')
+    .replace(/(?![\n\t])[\p{Cc}\u200B\uFEFF]/gu, '')
     .trim()
     .normalize('NFC');
 }

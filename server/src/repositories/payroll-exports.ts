@@ -88,26 +88,31 @@ export function insertExportedVersion(
   getInsertVersionQuery(database).run({ ...version, orgId });
 }
 
+const getVersionsQuery = definePreparedQuery((database) =>
+  database
+    .select({ version: exportedTimesheets, exportedAt: payrollExports.createdAt })
+    .from(exportedTimesheets)
+    .crossJoin(payrollExports)
+    .where(
+      and(
+        sql`${exportedTimesheets.timesheetId} in (select value from json_each(${sql.placeholder('timesheetIdsJson')}))`,
+        eq(exportedTimesheets.orgId, sql.placeholder('orgId')),
+        eq(payrollExports.id, exportedTimesheets.exportId),
+        isCompleted,
+      ),
+    )
+    .orderBy(exportedTimesheets.id)
+    .prepare(),
+);
+
 /** For each of `timesheetIds` that a completed export has listed, the version listed last. */
 export function findLastExportedVersions(
   database: Database,
   orgId: string,
   timesheetIds: string[],
 ): Map<string, ExportedVersion> {
-  const rows = database
-    .select({ version: exportedTimesheets, exportedAt: payrollExports.createdAt })
-    .from(exportedTimesheets)
-    .crossJoin(payrollExports)
-    .where(
-      and(
-        inArray(exportedTimesheets.timesheetId, timesheetIds),
-        eq(exportedTimesheets.orgId, orgId),
-        eq(payrollExports.id, exportedTimesheets.exportId),
-        isCompleted,
-      ),
-    )
-    .orderBy(exportedTimesheets.id)
-    .all();
+  const timesheetIdsJson = JSON.stringify(timesheetIds);
+  const rows = getVersionsQuery(database).all({ orgId, timesheetIdsJson });
   return new Map(
     rows.map(({ version, exportedAt }) => [version.timesheetId, { ...version, exportedAt }]),
   );

@@ -14,6 +14,7 @@ import {
   type SQL,
 } from 'drizzle-orm';
 import type { Database } from '../database/connection.ts';
+import { definePreparedQuery } from '../database/prepared-query.ts';
 import { clients } from '../database/schema/clients.ts';
 import { exportedTimesheets, payrollExports } from '../database/schema/payroll-exports.ts';
 import { shifts, type ShiftRow } from '../database/schema/shifts.ts';
@@ -61,13 +62,9 @@ const earliestShiftFirst = defineKeyset(shifts.start, shifts.id, 'asc');
 const workerColumns = { workerId: users.id, workerName: users.name, payrollId: users.payrollId };
 
 const payOrder = defineKeyset(timesheets.shiftStart, timesheets.id, 'asc');
-const updateOrder = defineKeyset(timesheets.updatedAt, timesheets.id, 'asc');
+const reviewOrder = defineKeyset(timesheets.reviewedAt, timesheets.id, 'asc');
 
-function selectApprovedTimesheets(
-  database: Database,
-  condition: SQL | undefined,
-  limit: number,
-): ApprovedTimesheet[] {
+function selectApprovedTimesheets(database: Database, condition: SQL | undefined) {
   return database
     .select({
       ...payColumns,
@@ -83,10 +80,23 @@ function selectApprovedTimesheets(
     .innerJoin(shifts, eq(shifts.id, timesheets.shiftId))
     .innerJoin(clients, eq(clients.id, shifts.clientId))
     .where(and(eq(timesheets.status, 'approved'), condition))
-    .orderBy(...payOrder.orderBy)
-    .limit(limit)
-    .all();
+    .orderBy(...payOrder.orderBy);
 }
+
+// A long export runs this thousands of times, and each unprepared statement holds native memory
+// until it is garbage collected.
+const getApprovedPageQuery = definePreparedQuery((database) =>
+  selectApprovedTimesheets(
+    database,
+    and(
+      eq(timesheets.orgId, sql.placeholder('orgId')),
+      sql`(${timesheets.shiftStart}, ${timesheets.id}) > (${sql.placeholder('sortValue')}, ${sql.placeholder('id')})`,
+      lt(timesheets.shiftStart, sql.placeholder('end')),
+    ),
+  )
+    .limit(sql.placeholder('limit'))
+    .prepare(),
+);
 
 /** The approved timesheets of shifts that start in `range`, earliest shift first. */
 export function listApprovedTimesheets(
@@ -95,12 +105,9 @@ export function listApprovedTimesheets(
   range: InstantRange,
   { cursor, limit }: PageRequest,
 ): ApprovedTimesheet[] {
-  const condition = and(
-    eq(timesheets.orgId, orgId),
-    isInRemainingRange(timesheets.shiftStart, range, cursor),
-    payOrder.isAfter(cursor),
-  );
-  return selectApprovedTimesheets(database, condition, limit);
+  // Every id sorts after the empty string, so the first page includes `range.start` itself.
+  const after = cursor ?? { sortValue: range.start, id: '' };
+  return getApprovedPageQuery(database).all({ ...after, orgId, end: range.end, limit });
 }
 
 export function listApprovedTimesheetsById(
@@ -110,31 +117,31 @@ export function listApprovedTimesheetsById(
 ): ApprovedTimesheet[] {
   // The unary plus keeps the planner on the primary key instead of an index that starts with orgId.
   const condition = and(inArray(timesheets.id, timesheetIds), eq(sql`+${timesheets.orgId}`, orgId));
-  return selectApprovedTimesheets(database, condition, timesheetIds.length);
+  return selectApprovedTimesheets(database, condition).all();
 }
 
-/** Timesheets that were changed in any way at or after `updatedSince`, oldest change first. */
-export function listUpdatedTimesheets(
+/** Timesheets that were approved or sent back at or after `reviewedSince`, in review order. */
+export function listReviewedTimesheets(
   database: Database,
   orgId: string,
-  updatedSince: Instant,
+  reviewedSince: Instant,
   { cursor, limit }: PageRequest,
-): { id: string; updatedAt: Instant; shiftStart: Instant }[] {
+): { id: string; reviewedAt: Instant; shiftStart: Instant }[] {
   return database
     .select({
       id: timesheets.id,
-      updatedAt: timesheets.updatedAt,
+      reviewedAt: sql<Instant>`${timesheets.reviewedAt}`,
       shiftStart: timesheets.shiftStart,
     })
     .from(timesheets)
     .where(
       and(
         eq(timesheets.orgId, orgId),
-        gte(timesheets.updatedAt, cursor?.sortValue ?? updatedSince),
-        updateOrder.isAfter(cursor),
+        gte(timesheets.reviewedAt, cursor?.sortValue ?? reviewedSince),
+        reviewOrder.isAfter(cursor),
       ),
     )
-    .orderBy(...updateOrder.orderBy)
+    .orderBy(...reviewOrder.orderBy)
     .limit(limit)
     .all();
 }

@@ -1,17 +1,23 @@
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { Database } from '../database/connection.ts';
+import {
+  createRowPlaceholders,
+  definePreparedQuery,
+  fillColumnDefaults,
+} from '../database/prepared-query.ts';
 import { users, type UserRow } from '../database/schema/users.ts';
 import type { Role } from '../domain/enums.ts';
 import { normalizeSearchText } from '../domain/text.ts';
 
 export type NewUser = Omit<typeof users.$inferInsert, 'orgId' | 'searchName'>;
 
+const getInsertQuery = definePreparedQuery((database) =>
+  database.insert(users).values(createRowPlaceholders(users)).returning().prepare(),
+);
+
 export function insertUser(database: Database, orgId: string, user: NewUser): UserRow {
-  return database
-    .insert(users)
-    .values({ ...user, orgId, searchName: normalizeSearchText(user.name) })
-    .returning()
-    .get();
+  const values = { ...user, orgId, searchName: normalizeSearchText(user.name) };
+  return getInsertQuery(database).get(fillColumnDefaults(users, values));
 }
 
 export function findUser(database: Database, orgId: string, userId: string): UserRow | undefined {

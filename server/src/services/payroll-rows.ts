@@ -14,7 +14,7 @@ import {
 import {
   listApprovedTimesheets,
   listApprovedTimesheetsById,
-  listUpdatedTimesheets,
+  listReviewedTimesheets,
   type ApprovedTimesheet,
 } from '../repositories/payroll-timesheets.ts';
 import type { PayrollTotals } from '../schemas/payroll.ts';
@@ -100,9 +100,9 @@ export function findLastExportedDate(
 
 /**
  * An instant before which every approval on an exported date before `date` has been listed. An
- * export lists all that is pending up to its own last date, so only later updates need reading.
+ * export lists all that is pending up to its own last date, so only later reviews need reading.
  */
-function findUpdateWatermark(
+function findReviewWatermark(
   exportedPeriods: ExportedPeriod[],
   date: LocalDate,
 ): Instant | undefined {
@@ -121,7 +121,7 @@ async function* iterateEarlierRows(
   exportedPeriods: ExportedPeriod[],
 ): AsyncGenerator<PayrollRow[]> {
   const { database, organization } = context;
-  const watermark = findUpdateWatermark(exportedPeriods, period.from);
+  const watermark = findReviewWatermark(exportedPeriods, period.from);
   if (!watermark) return;
 
   // Exporting a period again repeats the earlier rows that its first export carried.
@@ -133,8 +133,8 @@ async function* iterateEarlierRows(
   const periodStart = toInstantRange(period, organization.timeZone).start;
   const candidateIds = new Set(repeatedIds);
   for await (const timesheets of iterateBatches(
-    (page) => listUpdatedTimesheets(database, organization.id, watermark, page),
-    (timesheet) => timesheet.updatedAt,
+    (page) => listReviewedTimesheets(database, organization.id, watermark, page),
+    (timesheet) => timesheet.reviewedAt,
   )) {
     for (const { id, shiftStart } of timesheets) if (shiftStart < periodStart) candidateIds.add(id);
   }

@@ -23,10 +23,7 @@ export function applyShiftChanges(
   if (oldValues.workerId)
     insertFormerWorker(database, organization.id, shift.id, oldValues.workerId);
   if (newValues.start && shift.clockInAt) {
-    updateShiftTimesheet(database, organization.id, shift.id, {
-      shiftStart: newValues.start,
-      updatedAt: context.clock.now(),
-    });
+    updateShiftTimesheet(database, organization.id, shift.id, { shiftStart: newValues.start });
   }
   recordAuditEvent(context, { action, entityId: shift.id, oldValues, newValues, reason });
   return { ...shift, ...newValues, version };

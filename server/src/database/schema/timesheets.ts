@@ -48,7 +48,6 @@ export const timesheets = sqliteTable(
       table.shiftStart,
       table.shiftId,
     ),
-    index('timesheets_updated').on(table.orgId, table.updatedAt, table.id),
     index('timesheets_reviewed').on(table.orgId, table.reviewedAt, table.id),
     check('timesheets_status_value', isOneOf(table.status, TIMESHEET_STATUSES)),
     check('timesheets_times', sql`${table.end} > ${table.start}`),
