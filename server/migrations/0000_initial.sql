@@ -542,7 +542,6 @@ CREATE TABLE `timesheets` (
 CREATE UNIQUE INDEX `timesheets_shiftId_unique` ON `timesheets` (`shift_id`);--> statement-breakpoint
 CREATE INDEX `timesheets_queue` ON `timesheets` (`org_id`,`status`,`shift_start`,`id`);--> statement-breakpoint
 CREATE INDEX `timesheets_worker` ON `timesheets` (`org_id`,`worker_id`,`status`,`shift_start`,`shift_id`);--> statement-breakpoint
-CREATE INDEX `timesheets_updated` ON `timesheets` (`org_id`,`updated_at`,`id`);--> statement-breakpoint
 CREATE INDEX `timesheets_reviewed` ON `timesheets` (`org_id`,`reviewed_at`,`id`);--> statement-breakpoint
 CREATE TABLE `users` (
 	`id` text PRIMARY KEY NOT NULL,
