@@ -19,6 +19,11 @@ export function validateLocalDateRange({ from, to }: LocalDateRange): FieldError
   return { to: from && to && to < from ? "The last date can't be before the first." : undefined };
 }
 
+export function toInstantRange(
+  range: Required<LocalDateRange>,
+  timeZone: string,
+): Required<InstantRange>;
+export function toInstantRange(range: LocalDateRange, timeZone: string): InstantRange;
 export function toInstantRange({ from, to }: LocalDateRange, timeZone: string): InstantRange {
   return {
     from: from && getStartOfDay(from, timeZone),

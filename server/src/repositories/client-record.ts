@@ -5,8 +5,9 @@ import { reports, type ReportRow } from '../database/schema/reports.ts';
 import { shifts, type ShiftRow } from '../database/schema/shifts.ts';
 import { timesheets, type TimesheetRow } from '../database/schema/timesheets.ts';
 import { users } from '../database/schema/users.ts';
+import type { InstantRange } from '../domain/local-date-range.ts';
 import type { Cursor, PageRequest } from '../schemas/pagination.ts';
-import { isInRemainingRange, type InstantRange } from './instant-range.ts';
+import { isInRemainingRange } from './instant-range.ts';
 import { defineKeyset } from './keyset.ts';
 import { attachPhotoUrls } from './photos.ts';
 

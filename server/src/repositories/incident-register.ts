@@ -10,8 +10,9 @@ import {
   type IncidentRow,
 } from '../database/schema/incidents.ts';
 import { users } from '../database/schema/users.ts';
+import type { InstantRange } from '../domain/local-date-range.ts';
 import type { PageRequest } from '../schemas/pagination.ts';
-import { isInRemainingRange, type InstantRange } from './instant-range.ts';
+import { isInRemainingRange } from './instant-range.ts';
 import { defineKeyset } from './keyset.ts';
 import { attachPhotoUrls } from './photos.ts';
 

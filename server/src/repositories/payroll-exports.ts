@@ -83,9 +83,24 @@ const getInsertVersionQuery = definePreparedQuery((database) =>
 export function insertExportedVersion(
   database: Database,
   orgId: string,
-  version: Omit<ExportedTimesheetRow, 'id' | 'orgId'>,
+  exportId: string,
+  timesheet: { id: string } & Omit<
+    ExportedTimesheetRow,
+    'id' | 'orgId' | 'exportId' | 'timesheetId'
+  >,
 ): void {
-  getInsertVersionQuery(database).run({ ...version, orgId });
+  const { id: timesheetId, payValues, hours, km, mark, previousHours, previousKm } = timesheet;
+  getInsertVersionQuery(database).run({
+    orgId,
+    exportId,
+    timesheetId,
+    payValues,
+    hours,
+    km,
+    mark,
+    previousHours,
+    previousKm,
+  });
 }
 
 const getVersionsQuery = definePreparedQuery((database) =>

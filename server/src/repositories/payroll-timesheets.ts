@@ -21,8 +21,9 @@ import { shifts, type ShiftRow } from '../database/schema/shifts.ts';
 import { timesheets, type TimesheetRow } from '../database/schema/timesheets.ts';
 import { users } from '../database/schema/users.ts';
 import type { Instant } from '../domain/instant.ts';
+import type { InstantRange } from '../domain/local-date-range.ts';
 import type { PageRequest } from '../schemas/pagination.ts';
-import { isInRemainingRange, type InstantRange } from './instant-range.ts';
+import { isInRemainingRange } from './instant-range.ts';
 import { defineKeyset } from './keyset.ts';
 
 const payColumns = {
@@ -102,12 +103,12 @@ const getApprovedPageQuery = definePreparedQuery((database) =>
 export function listApprovedTimesheets(
   database: Database,
   orgId: string,
-  range: InstantRange,
+  range: Required<InstantRange>,
   { cursor, limit }: PageRequest,
 ): ApprovedTimesheet[] {
-  // Every id sorts after the empty string, so the first page includes `range.start` itself.
-  const after = cursor ?? { sortValue: range.start, id: '' };
-  return getApprovedPageQuery(database).all({ ...after, orgId, end: range.end, limit });
+  // Every id sorts after the empty string, so the first page includes `range.from` itself.
+  const after = cursor ?? { sortValue: range.from, id: '' };
+  return getApprovedPageQuery(database).all({ ...after, orgId, end: range.to, limit });
 }
 
 export function listApprovedTimesheetsById(
@@ -150,7 +151,7 @@ export function listReviewedTimesheets(
 export function listUnapprovedShifts(
   database: Database,
   orgId: string,
-  range: InstantRange,
+  range: Required<InstantRange>,
   { cursor, limit }: PageRequest,
 ): UnapprovedShift[] {
   return database

@@ -1,6 +1,7 @@
 import type { RequestContext } from '../context.ts';
 import type { ClientRow } from '../database/schema/clients.ts';
-import { validateExportRange, type ExportRange } from '../domain/export-range.ts';
+import type { ExportRange } from '../domain/export-range.ts';
+import { toInstantRange, validateLocalDateRange } from '../domain/local-date-range.ts';
 import { normalizeSearchText } from '../domain/text.ts';
 import { assertValidFields } from '../errors.ts';
 import type { FileContent } from '../files.ts';
@@ -8,7 +9,6 @@ import { defineDateTimeColumns, formatYesNo, streamCsv, type CsvColumn } from '.
 import { requireClient } from '../policies/records.ts';
 import { recordAuditEvent, type AuditEntry } from './audit.ts';
 import { streamClientRecord } from './client-record-pdf.ts';
-import { toInstantRange } from './export-batches.ts';
 import { iterateDeliveredSupports, type DeliveredSupport } from './supports-delivered.ts';
 
 const MAX_FILE_NAME_WORDS = 4;
@@ -27,7 +27,7 @@ function startClientExport(
   period: ExportRange,
 ): ClientRow {
   const client = requireClient(context, clientId);
-  assertValidFields(validateExportRange(period));
+  assertValidFields(validateLocalDateRange(period));
   recordAuditEvent(context, { action, entityId: client.id, newValues: period });
   return client;
 }

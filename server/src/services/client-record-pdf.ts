@@ -2,6 +2,7 @@ import { setImmediate } from 'node:timers/promises';
 import type { RequestContext } from '../context.ts';
 import type { ClientRow } from '../database/schema/clients.ts';
 import type { ExportRange } from '../domain/export-range.ts';
+import { toInstantRange } from '../domain/local-date-range.ts';
 import { formatCount } from '../domain/text.ts';
 import { formatDateWithYear, formatTime, formatTimeRange } from '../domain/time-format.ts';
 import { PdfWriter, type PdfColumn } from '../formats/pdf-writer.ts';
@@ -15,7 +16,7 @@ import {
   formatRecordDateTime,
   type RecordEntry,
 } from './client-record-entries.ts';
-import { iterateBatches, toInstantRange } from './export-batches.ts';
+import { iterateBatches } from './export-batches.ts';
 import { iterateDeliveredSupports, type DeliveredSupport } from './supports-delivered.ts';
 
 const SUPPORT_COLUMNS: PdfColumn[] = [

@@ -1,16 +1,8 @@
 import { setImmediate } from 'node:timers/promises';
-import type { ExportRange } from '../domain/export-range.ts';
-import { addDays } from '../domain/local-date.ts';
-import { getStartOfDay } from '../domain/time-zone.ts';
-import type { InstantRange } from '../repositories/instant-range.ts';
 import type { Cursor, PageRequest } from '../schemas/pagination.ts';
 
 /** Small enough that one batch occupies the event loop for a few milliseconds. */
 export const EXPORT_BATCH_SIZE = 100;
-
-export function toInstantRange({ from, to }: ExportRange, timeZone: string): InstantRange {
-  return { start: getStartOfDay(from, timeZone), end: getStartOfDay(addDays(to, 1), timeZone) };
-}
 
 /** Yields each page of a keyset query, and lets other requests run between pages. */
 export async function* iterateBatches<Row extends { id: string }>(

@@ -1,7 +1,6 @@
 import type { RequestContext } from '../context.ts';
 import type { IncidentNotificationRow } from '../database/schema/incidents.ts';
 import { NOTIFICATION_KINDS, type NotificationKind } from '../domain/enums.ts';
-import { validateExportRange } from '../domain/export-range.ts';
 import {
   INCIDENT_CATEGORY_LABELS,
   INCIDENT_ENTRY_LABELS,
@@ -10,6 +9,7 @@ import {
   NOTIFICATION_LABELS,
   REPORTABLE_CATEGORY_LABELS,
 } from '../domain/incident-labels.ts';
+import { toInstantRange, validateLocalDateRange } from '../domain/local-date-range.ts';
 import { toLocalDate, toLocalDateTime } from '../domain/time-zone.ts';
 import { assertValidFields } from '../errors.ts';
 import type { FileContent } from '../files.ts';
@@ -20,10 +20,7 @@ import {
 } from '../repositories/incident-register.ts';
 import type { IncidentRegisterQuery } from '../schemas/exports.ts';
 import { recordAuditEvent } from './audit.ts';
-import { iterateBatches, toInstantRange } from './export-batches.ts';
-
-/** The first date that `instantSchema` accepts. */
-const EARLIEST_DATE = '1900-01-01';
+import { iterateBatches } from './export-batches.ts';
 
 type RegisterColumn = CsvColumn<RegisteredIncident>;
 
@@ -89,8 +86,8 @@ export function exportIncidentRegister(
   query: IncidentRegisterQuery,
 ): FileContent {
   const { database, clock, organization } = context;
-  const { from = EARLIEST_DATE, to = toLocalDate(clock.now(), organization.timeZone) } = query;
-  assertValidFields(validateExportRange({ from, to }));
+  const { from, to = toLocalDate(clock.now(), organization.timeZone) } = query;
+  assertValidFields(validateLocalDateRange({ from, to }));
   recordAuditEvent(context, {
     action: 'incident_register.exported',
     entityId: organization.id,
@@ -102,7 +99,7 @@ export function exportIncidentRegister(
     (incident) => incident.occurredAt,
   );
   return {
-    fileName: `incident-register-${query.from ? `${from}-` : ''}to-${to}.csv`,
+    fileName: `incident-register-${from ? `${from}-` : ''}to-${to}.csv`,
     content: streamCsv(defineRegisterColumns(organization.timeZone), batches),
   };
 }

@@ -1,5 +1,6 @@
 import type { RequestContext } from '../context.ts';
 import { validatePayPeriod, type ExportRange } from '../domain/export-range.ts';
+import { toInstantRange } from '../domain/local-date-range.ts';
 import { addDays } from '../domain/local-date.ts';
 import { formatCount } from '../domain/text.ts';
 import { formatLocalDate } from '../domain/time-format.ts';
@@ -22,7 +23,7 @@ import type {
   TimesheetReminderBody,
 } from '../schemas/payroll.ts';
 import { alertUsers } from './alert-delivery.ts';
-import { iterateBatches, toInstantRange } from './export-batches.ts';
+import { iterateBatches } from './export-batches.ts';
 import { createOnce, type CreateResult } from './idempotency.ts';
 import {
   addToTotals,
@@ -160,7 +161,7 @@ export async function getPayPeriodSummary(
   const { database, organization } = context;
   assertValidFields(validatePayPeriod(period));
   const exportedPeriods = listExportedPeriods(database, organization.id);
-  const periodEnd = toInstantRange(period, organization.timeZone).end;
+  const periodEnd = toInstantRange(period, organization.timeZone).to;
   const lastExport = exportedPeriods.findLast(
     ({ from, to }) => from === period.from && to === period.to,
   );

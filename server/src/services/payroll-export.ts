@@ -68,8 +68,7 @@ async function* iterateRecordedRows(
   for await (const rows of iteratePayrollRows(context, period, exportedPeriods)) {
     runInTransaction(database, () => {
       for (const row of rows) {
-        const version = { ...row, exportId, timesheetId: row.id };
-        if (!row.alreadyExportedAt) insertExportedVersion(database, organization.id, version);
+        if (!row.alreadyExportedAt) insertExportedVersion(database, organization.id, exportId, row);
         addToTotals(totals, row);
       }
     });

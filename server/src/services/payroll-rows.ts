@@ -3,6 +3,7 @@ import type { OrganizationContext } from '../context.ts';
 import type { PayrollMark } from '../domain/enums.ts';
 import type { ExportRange } from '../domain/export-range.ts';
 import type { Instant } from '../domain/instant.ts';
+import { toInstantRange } from '../domain/local-date-range.ts';
 import { addDays, type LocalDate } from '../domain/local-date.ts';
 import { toLocalDate } from '../domain/time-zone.ts';
 import {
@@ -18,7 +19,7 @@ import {
   type ApprovedTimesheet,
 } from '../repositories/payroll-timesheets.ts';
 import type { PayrollTotals } from '../schemas/payroll.ts';
-import { EXPORT_BATCH_SIZE, iterateBatches, toInstantRange } from './export-batches.ts';
+import { EXPORT_BATCH_SIZE, iterateBatches } from './export-batches.ts';
 
 interface ExportState {
   mark: PayrollMark | null;
@@ -82,7 +83,8 @@ function toPayrollRows(
       ({ from, to }) => from <= shiftDate && shiftDate <= to,
     );
     const state = getExportState(payValues, lastVersions.get(timesheet.id), isDateExported);
-    return { ...timesheet, ...state, shiftDate, payValues };
+    // V8 allocates a hidden class for each spread copy, which grows the heap over a long export.
+    return Object.assign(timesheet, state, { shiftDate, payValues });
   });
 }
 
@@ -130,7 +132,7 @@ async function* iterateEarlierRows(
     .map(({ id }) => id);
   const repeatedIds = new Set(listMarkedTimesheetIds(database, organization.id, sameStartIds));
 
-  const periodStart = toInstantRange(period, organization.timeZone).start;
+  const periodStart = toInstantRange(period, organization.timeZone).from;
   const candidateIds = new Set(repeatedIds);
   for await (const timesheets of iterateBatches(
     (page) => listReviewedTimesheets(database, organization.id, watermark, page),
