@@ -1,0 +1,76 @@
+import { API_RESPONSE_HEADER } from '@domain/protocol';
+import { create as createAxios, type AxiosAdapter, type AxiosResponse } from 'axios';
+import { UNREACHABLE_FAILURE, type RequestFailure } from './request-failure';
+
+const REQUEST_TIMEOUT_MS = 15_000;
+const UPLOAD_TIMEOUT_MS = 60_000;
+
+export interface HttpRequest {
+  url: string;
+  method?: string;
+  params?: object;
+  body?: unknown;
+}
+
+export type HttpResult<Data = unknown> =
+  { data: Data; error?: undefined } | { data?: undefined; error: RequestFailure };
+
+export interface HttpClient {
+  /** Never rejects. */
+  sendRequest<Data>(request: HttpRequest): Promise<HttpResult<Data>>;
+  setToken(token: string | null): void;
+  hasToken(): boolean;
+  /** The address and headers for a request that a native module sends, such as an image's. */
+  getAuthorizedSource(path: string): { uri: string; headers: Record<string, string> };
+}
+
+interface HttpClientOptions {
+  baseUrl: string;
+  adapter: AxiosAdapter;
+  onReachabilityChange(isReachable: boolean): void;
+  onUnauthenticated(): void;
+}
+
+// A body that was cut short is not parsed into an object.
+function isApiResponse(response: AxiosResponse | undefined): response is AxiosResponse {
+  return response?.headers[API_RESPONSE_HEADER] !== undefined && typeof response.data === 'object';
+}
+
+export function createHttpClient(options: HttpClientOptions): HttpClient {
+  const axiosInstance = createAxios({
+    baseURL: options.baseUrl,
+    adapter: options.adapter,
+    validateStatus: null,
+  });
+  let token: string | null = null;
+
+  function getHeaders(): Record<string, string> {
+    return token ? { Authorization: `Bearer ${token}` } : {};
+  }
+
+  async function sendRequest<Data>({ body, ...request }: HttpRequest): Promise<HttpResult<Data>> {
+    const requestToken = token;
+    const timeout = body instanceof FormData ? UPLOAD_TIMEOUT_MS : REQUEST_TIMEOUT_MS;
+    const response = await axiosInstance
+      .request({ ...request, data: body, headers: getHeaders(), timeout })
+      .catch(() => undefined);
+    // A reply to a session that has ended must not reach the next user's cache or end their session.
+    if (token !== requestToken) return { error: UNREACHABLE_FAILURE };
+
+    options.onReachabilityChange(isApiResponse(response));
+    if (!isApiResponse(response)) return { error: UNREACHABLE_FAILURE };
+    const { status, data } = response;
+    if (status < 300) return { data };
+    if (status === 401 && token) options.onUnauthenticated();
+    return { error: { ...data, status, kind: status >= 500 ? 'server_error' : 'refused' } };
+  }
+
+  return {
+    sendRequest,
+    setToken(newToken) {
+      token = newToken;
+    },
+    hasToken: () => token !== null,
+    getAuthorizedSource: (path) => ({ uri: options.baseUrl + path, headers: getHeaders() }),
+  };
+}

@@ -1,0 +1,59 @@
+import type { ExpoConfig } from 'expo/config';
+
+const IDENTIFIER = 'com.alongside.roster';
+const BACKGROUND_COLOR = '#050508';
+const googleMapsKey = process.env.GOOGLE_MAPS_API_KEY;
+
+const config: ExpoConfig = {
+  name: 'Alongside',
+  slug: 'alongside',
+  scheme: 'alongside',
+  version: '1.0.0',
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  backgroundColor: BACKGROUND_COLOR,
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: IDENTIFIER,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: IDENTIFIER,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: '#5865F2',
+    },
+    blockedPermissions: [
+      'android.permission.RECORD_AUDIO',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
+  },
+  extra: { hasGoogleMapsKey: Boolean(googleMapsKey) },
+  plugins: [
+    'expo-router',
+    [
+      'expo-splash-screen',
+      { image: './assets/logo.png', imageWidth: 112, backgroundColor: BACKGROUND_COLOR },
+    ],
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          "Alongside records where you are when you clock in or out, to show you're with your client. It never tracks you in between.",
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+      },
+    ],
+    [
+      'react-native-maps',
+      { androidGoogleMapsApiKey: googleMapsKey, iosGoogleMapsApiKey: googleMapsKey },
+    ],
+  ],
+};
+
+export default config;

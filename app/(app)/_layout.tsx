@@ -1,0 +1,20 @@
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useCurrentUser } from '@/lib/hooks/use-app';
+import { useBackgroundRefresh } from '@/lib/session/use-background-refresh';
+
+// A deep link gets the drawer behind it, so that Back has somewhere to go.
+export const unstable_settings = { anchor: '(drawer)' };
+
+export default function SignedInLayout(): ReactElement {
+  const { role } = useCurrentUser();
+  useBackgroundRefresh();
+  return (
+    <Stack screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="(drawer)" />
+      <Stack.Protected guard={role === 'coordinator'}>
+        <Stack.Screen name="manage" />
+      </Stack.Protected>
+    </Stack>
+  );
+}

@@ -1,0 +1,10 @@
+export { ChoiceField, SwitchField } from './ChoiceFields';
+export { ConfirmSheet } from './ConfirmSheet';
+export { DateField, TimeField } from './DateTimeFields';
+export { DateTimePrompt } from './DateTimePrompt';
+export { FieldError, FieldFrame, type FieldProps } from './FieldFrame';
+export { FormFailureBanner } from './FormFailureBanner';
+export { FormScreen } from './FormScreen';
+export { PersonField, PersonPickerSheet, type Person } from './PersonPicker';
+export { PickerBox } from './PickerBox';
+export { TextField } from './TextField';

@@ -1,0 +1,6 @@
+export { DrawerMenu } from './DrawerMenu';
+export { ListScreen } from './ListScreen';
+export { goBack, OpenMenuContext } from './navigation';
+export { PageBackground } from './PageBackground';
+export { QueryPlaceholder } from './QueryPlaceholder';
+export { PlaceholderScreen, Screen, ScrollToViewContext, type ScreenProps } from './Screen';

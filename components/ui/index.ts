@@ -1,0 +1,18 @@
+export { AppText, type TextTone } from './AppText';
+export { Avatar, type AvatarProps } from './Avatar';
+export { Badge, type BadgeProps } from './Badge';
+export { Banner, type Action } from './Banner';
+export { Button, IconButton, type ButtonProps } from './Button';
+export { Chip, Segments, type Option } from './Choices';
+export { EmptyState, type EmptyStateProps } from './EmptyState';
+export { FrostedFill } from './FrostedFill';
+export { Icon, ICON_FONT_ASSET, IconTile, type IconName } from './Icon';
+export { LogoMark } from './LogoMark';
+export { Divider, FeaturePanel, Panel, PressablePanel, RowGroup } from './Panel';
+export { CheckRow, DetailRow, ListRow, SwitchRow } from './Rows';
+export { Section, SectionHeader } from './Section';
+export { Sheet, type SheetProps } from './Sheet';
+export { Skeleton } from './Skeleton';
+export { Column, Row } from './Stacks';
+export { FieldSurface, SearchBox, TextBox, type TextBoxProps } from './TextBox';
+export { Touchable } from './Touchable';

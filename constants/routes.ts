@@ -1,0 +1,47 @@
+/** Every in-app address. Features link to each other through these, never by import. */
+export const ROUTES = {
+  // Both roles
+  alerts: '/alerts',
+  clients: '/clients',
+  client: (id: string): string => `/clients/${id}`,
+  incidents: '/incidents',
+  incident: (id: string): string => `/incidents/${id}`,
+  newIncident: (shiftId?: string): string =>
+    `/incidents/new${shiftId ? `?shiftId=${shiftId}` : ''}`,
+  settings: '/settings',
+  sync: '/sync',
+
+  // Support workers
+  dashboard: '/',
+  roster: '/roster',
+  requests: '/requests',
+  pastShifts: '/past-shifts',
+  timesheets: '/timesheets',
+  leave: '/leave',
+  newLeave: '/leave/new',
+  availability: '/availability',
+  shift: (id: string): string => `/shifts/${id}`,
+  note: (shiftId: string): string => `/shifts/${shiftId}/note`,
+  report: (shiftId: string): string => `/shifts/${shiftId}/report`,
+  timesheet: (shiftId: string): string => `/shifts/${shiftId}/timesheet`,
+  timesheetById: (id: string): string => `/timesheets/${id}`,
+
+  // Coordinators
+  home: '/home',
+  teamRoster: '/team-roster',
+  approvals: (queue?: 'requests' | 'timesheets' | 'leave' | 'incidents'): string =>
+    `/approvals${queue ? `?queue=${queue}` : ''}`,
+  team: '/team',
+  payroll: '/payroll',
+  records: '/records',
+  newBroadcast: '/manage/broadcast',
+  newShift: '/manage/shifts/new',
+  manageShift: (id: string): string => `/manage/shifts/${id}`,
+  findWorker: (shiftId: string): string => `/manage/shifts/${shiftId}/find-worker`,
+  newClient: '/manage/clients/new',
+  clientRecord: (id: string): string => `/manage/clients/${id}/record`,
+  newTeamMember: '/manage/team/new',
+  teamMember: (id: string): string => `/manage/team/${id}`,
+  recordLeave: (workerId: string): string => `/manage/team/${workerId}/leave`,
+  importFile: (kind: 'clients' | 'users'): string => `/manage/import/${kind}`,
+};

@@ -1,0 +1,7 @@
+/** Keeps the Expo CLI from calling Expo's servers or opening a browser. */
+export const EXPO_ENVIRONMENT = {
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  EXPO_UNSTABLE_HEADLESS: '1',
+  BROWSER: 'none',
+};

@@ -1,0 +1,100 @@
+import { calculateMinutesBetween, type Instant } from '@domain/instant';
+import { formatTimeRange } from '@domain/time-format';
+import { toLocalDate } from '@domain/time-zone';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import type { Shift } from '@/api/generated';
+import { ClientAvatar } from '@/components/records/ClientAvatar';
+import {
+  AppText,
+  Badge,
+  Button,
+  Column,
+  FeaturePanel,
+  Icon,
+  Row,
+  Touchable,
+  type ButtonProps,
+} from '@/components/ui';
+import { ROUTES } from '@/constants/routes';
+import { formatDay, formatMinutes, formatShiftLength } from '@/lib/format/dates';
+import { getShiftTitle } from '@/lib/format/shifts';
+import { useTimeZone } from '@/lib/hooks/use-app';
+import { useNow } from '@/lib/hooks/use-now';
+
+const COUNTDOWN_MINUTES = 6 * 60;
+
+function describeTiming(shift: Shift, now: Instant, timeZone: string): string {
+  if (shift.clockInAt)
+    return `${formatMinutes(calculateMinutesBetween(shift.clockInAt, now))} so far`;
+  const minutesToStart = Math.ceil(calculateMinutesBetween(now, shift.start));
+  if (minutesToStart === 0) return 'Starts now';
+  if (minutesToStart < 0) return `Started ${formatMinutes(-minutesToStart)} ago`;
+  if (minutesToStart <= COUNTDOWN_MINUTES) return `Starts in ${formatMinutes(minutesToStart)}`;
+  return formatDay(toLocalDate(shift.start, timeZone), toLocalDate(now, timeZone));
+}
+
+function getHeading(shift: Shift): string {
+  if (shift.status === 'cancelled') return 'Shift cancelled';
+  return shift.clockInAt ? 'In progress' : 'Next shift';
+}
+
+export function MainShiftCard({
+  shift,
+  clockButton,
+}: {
+  shift: Shift;
+  clockButton: ButtonProps | null;
+}): ReactElement {
+  const timeZone = useTimeZone();
+  const now = useNow();
+  const title = getShiftTitle(shift);
+  const times = `${formatTimeRange(shift.start, shift.end, timeZone)} · ${formatShiftLength(shift)}`;
+  return (
+    <FeaturePanel>
+      <Row justify="space-between" wrap>
+        <AppText variant="overline" tone="onAccent">
+          {getHeading(shift)}
+        </AppText>
+        <Badge tone="onAccent" icon="time-outline" label={describeTiming(shift, now, timeZone)} />
+      </Row>
+      <Touchable
+        label={`${title}, ${times}, open shift`}
+        onPress={() => router.push(ROUTES.shift(shift.id))}
+      >
+        <Column>
+          <Row gap="md">
+            <ClientAvatar client={shift.client} size="large" isOnAccent />
+            <Column gap="none" fill>
+              <AppText variant="title" tone="onAccent">
+                {title}
+              </AppText>
+              <AppText tone="onAccent">{times}</AppText>
+            </Column>
+            <Icon name="chevron-forward" size={18} tone="onAccent" />
+          </Row>
+          {shift.client.address && (
+            <Row>
+              <Icon name="location-outline" size={16} tone="onAccent" />
+              <AppText variant="caption" tone="onAccent">
+                {shift.client.address}
+              </AppText>
+            </Row>
+          )}
+        </Column>
+      </Touchable>
+      {clockButton && (
+        <Button variant={clockButton.disabled ? 'onAccent' : 'inverse'} {...clockButton} />
+      )}
+      {shift.clockInAt && (
+        <Button
+          variant="onAccent"
+          size="small"
+          icon="create-outline"
+          label="Add note"
+          onPress={() => router.push(ROUTES.note(shift.id))}
+        />
+      )}
+    </FeaturePanel>
+  );
+}

@@ -1,0 +1,25 @@
+import { getClockInWindowState } from '@domain/clock';
+import type { Instant } from '@domain/instant';
+import type { Shift } from '@/api/generated';
+
+interface DashboardShifts {
+  /** The latest shift with a clock-in and no clock-out, or else the next shift. */
+  mainShift: Shift | undefined;
+  otherClockedInShifts: Shift[];
+  /** A shift that is open for clock-in while an earlier one still holds the main card. */
+  dueShift: Shift | undefined;
+}
+
+/** `shifts` may be a stored response, so what has ended since then is left out here. */
+export function selectDashboardShifts(shifts: Shift[], now: Instant): DashboardShifts {
+  const [clockedInShift, ...otherClockedInShifts] = shifts
+    .filter((shift) => shift.clockInAt && !shift.clockOutAt)
+    .sort((a, b) => b.start.localeCompare(a.start));
+  const nextShift = shifts.find((shift) => shift.status === 'assigned' && shift.end > now);
+  const isNextShiftDue = nextShift && getClockInWindowState(nextShift, now) === 'open';
+  return {
+    mainShift: clockedInShift ?? nextShift,
+    otherClockedInShifts,
+    dueShift: clockedInShift && isNextShiftDue ? nextShift : undefined,
+  };
+}

@@ -1,0 +1,2 @@
+export { NoteScreen } from './screens/NoteScreen';
+export { ShiftDetailScreen } from './screens/ShiftDetailScreen';

@@ -1,0 +1,15 @@
+import 'react-native-get-random-values';
+import { registerRootComponent } from 'expo';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { createElement } from 'react';
+import { RootApp } from '@/components/providers/RootApp';
+import { createNativeDeviceServices } from '@/lib/device/native';
+import { resolveApiBaseUrl } from '@/lib/device/native/api-base-url';
+import { routeContext } from './route-context';
+
+void preventAutoHideAsync();
+
+const apiBaseUrl = resolveApiBaseUrl(process.env.EXPO_PUBLIC_API_URL);
+const services = createNativeDeviceServices(apiBaseUrl);
+
+registerRootComponent(() => createElement(RootApp, { services, routeContext, apiBaseUrl }));

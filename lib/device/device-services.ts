@@ -1,0 +1,78 @@
+import type { Coordinates } from '@domain/distance';
+import type { AxiosAdapter } from 'axios';
+import type { ComponentType } from 'react';
+
+export interface TokenStorage {
+  readToken(): Promise<string | null>;
+  writeToken(token: string): Promise<void>;
+  deleteToken(): Promise<void>;
+}
+
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
+export interface Network {
+  httpAdapter: AxiosAdapter;
+  /** Calls `listener` when a connection may have returned. Returns the unsubscribe function. */
+  subscribeToReconnect(listener: () => void): () => void;
+}
+
+export type PositionResult =
+  | (Coordinates & { status: 'found'; accuracyM: number | null; isMockLocation: boolean })
+  | { status: 'denied' | 'switched_off' | 'no_fix' };
+
+export interface LocationService {
+  /** Asks for permission if needed. Never rejects, and never returns a last known position. */
+  getCurrentPosition(): Promise<PositionResult>;
+}
+
+export interface DateTimePickerProps {
+  mode: 'date' | 'time';
+  /** A wall-clock `YYYY-MM-DD` or `HH:mm`, by `mode`. */
+  value: string;
+  onChange(value: string): void;
+  onDismiss(): void;
+}
+
+export interface DateTimePickerService {
+  /** A `dialog` opens by itself and reports once; an `inline` picker needs a sheet around it. */
+  presentation: 'dialog' | 'inline';
+  Picker: ComponentType<DateTimePickerProps>;
+}
+
+export interface MapPinProps extends Coordinates {
+  radiusM: number;
+}
+
+/** Photos that wait for upload, kept by a name relative to the app's document directory. */
+export interface PhotoFiles {
+  /** Resizes the image at `sourceUri`, stores it as a JPEG and resolves to its file name. */
+  savePhoto(sourceUri: string): Promise<string>;
+  getPhotoUri(fileName: string): string;
+  /** The multipart value of a stored photo; null when the file is missing. */
+  createUploadPart(fileName: string): Blob | null;
+  deletePhoto(fileName: string): void;
+}
+
+export interface SystemService {
+  hideSplashScreen(): void;
+  openSettings(): void;
+  callPhoneNumber(phoneNumber: string): void;
+  playHaptic(type: 'success' | 'error'): void;
+}
+
+/** What only a phone has. `index.ts` hands in the native modules; tests and the preview hand in fakes. */
+export interface DeviceServices {
+  tokenStorage: TokenStorage;
+  keyValueStorage: KeyValueStorage;
+  network: Network;
+  location: LocationService;
+  dateTimePicker: DateTimePickerService;
+  /** Null when the build has no map key. */
+  MapPin: ComponentType<MapPinProps> | null;
+  photoFiles: PhotoFiles;
+  system: SystemService;
+}

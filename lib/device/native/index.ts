@@ -1,0 +1,22 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { DeviceServices } from '../device-services';
+import { nativeDateTimePicker } from './date-time-picker';
+import { nativeLocation } from './location';
+import { isMapAvailable, NativeMapPin } from './NativeMapPin';
+import { createNativeNetwork } from './network';
+import { nativePhotoFiles } from './photo-files';
+import { nativeSystem } from './system';
+import { nativeTokenStorage } from './token-storage';
+
+export function createNativeDeviceServices(apiBaseUrl: string): DeviceServices {
+  return {
+    tokenStorage: nativeTokenStorage,
+    keyValueStorage: AsyncStorage,
+    network: createNativeNetwork(apiBaseUrl),
+    location: nativeLocation,
+    dateTimePicker: nativeDateTimePicker,
+    MapPin: isMapAvailable ? NativeMapPin : null,
+    photoFiles: nativePhotoFiles,
+    system: nativeSystem,
+  };
+}

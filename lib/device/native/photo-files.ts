@@ -1,0 +1,43 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { v4 as uuidv4 } from 'uuid';
+import type { PhotoFiles } from '../device-services';
+
+const MAX_EDGE_PIXELS = 1600;
+const JPEG_QUALITY = 0.8;
+
+// The document directory's absolute path changes when iOS updates the app, so only names are stored.
+function getPhotoFile(fileName: string): File {
+  return new File(Paths.document, 'photos', fileName);
+}
+
+async function savePhoto(sourceUri: string): Promise<string> {
+  const manipulator = ImageManipulator.manipulate(sourceUri);
+  const { width, height } = await manipulator.renderAsync();
+  if (Math.max(width, height) > MAX_EDGE_PIXELS) {
+    manipulator.resize(width >= height ? { width: MAX_EDGE_PIXELS } : { height: MAX_EDGE_PIXELS });
+  }
+  const image = await manipulator.renderAsync();
+  const jpeg = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+
+  const fileName = `${uuidv4()}.jpg`;
+  new Directory(Paths.document, 'photos').create({ idempotent: true });
+  new File(jpeg.uri).move(getPhotoFile(fileName));
+  return fileName;
+}
+
+export const nativePhotoFiles: PhotoFiles = {
+  savePhoto,
+  getPhotoUri: (fileName) => getPhotoFile(fileName).uri,
+  createUploadPart(fileName) {
+    const file = getPhotoFile(fileName);
+    // React Native's FormData takes this descriptor where the web takes a Blob.
+    return file.exists
+      ? ({ uri: file.uri, name: fileName, type: 'image/jpeg' } as unknown as Blob)
+      : null;
+  },
+  deletePhoto(fileName) {
+    const file = getPhotoFile(fileName);
+    if (file.exists) file.delete();
+  },
+};

@@ -1,0 +1,6 @@
+import type { RequestFailure } from '@/api/http/request-failure';
+
+/** The API words every 403 as "not permitted", which tells a user nothing. */
+export function describeFailure(failure: Pick<RequestFailure, 'status' | 'message'>): string {
+  return failure.status === 403 ? "You don't have access to this any more." : failure.message;
+}

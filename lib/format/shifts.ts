@@ -1,0 +1,45 @@
+import type { Instant } from '@domain/instant';
+import { formatLocalDate } from '@domain/time-format';
+import { toLocalDate } from '@domain/time-zone';
+import type { Shift } from '@/api/generated';
+import type { Tone } from '@/theme';
+
+const STATUS_BADGES: Record<Shift['status'], { label: string; tone: Tone }> = {
+  open: { label: 'Open', tone: 'warning' },
+  requested: { label: 'Requested', tone: 'accent' },
+  assigned: { label: 'Assigned', tone: 'info' },
+  in_progress: { label: 'In progress', tone: 'success' },
+  completed: { label: 'Completed', tone: 'neutral' },
+  cancelled: { label: 'Cancelled', tone: 'danger' },
+};
+
+export function getShiftBadge(
+  shift: Pick<Shift, 'status' | 'end'>,
+  now: Instant,
+): { label: string; tone: Tone } {
+  if (shift.status === 'assigned' && shift.end <= now)
+    return { label: 'No clock-in', tone: 'warning' };
+  if (shift.status === 'in_progress' && shift.end <= now)
+    return { label: 'No clock-out', tone: 'warning' };
+  return STATUS_BADGES[shift.status];
+}
+
+/** The client's name, or the suburb of an open shift whose client the worker may not see. */
+export function getShiftTitle({ client }: Pick<Shift, 'client'>): string {
+  return client.preferredName ?? (client.suburb ? `Shift in ${client.suburb}` : 'Open shift');
+}
+
+/** "Jack W. · Mon 11 Jan" */
+export function formatShiftSubject(
+  shift: Pick<Shift, 'client' | 'start'>,
+  timeZone: string,
+): string {
+  return `${getShiftTitle(shift)} · ${formatLocalDate(toLocalDate(shift.start, timeZone))}`;
+}
+
+/** "50 m", "2.0 km" */
+export function formatDistance(distanceM: number): string {
+  return Math.round(distanceM) < 1000
+    ? `${Math.round(distanceM)} m`
+    : `${(distanceM / 1000).toFixed(1)} km`;
+}
