@@ -1,0 +1,71 @@
+import { calculateDurationMinutes } from '@domain/period';
+import { MOOD_LABELS } from '@domain/report';
+import { formatTimeRange } from '@domain/time-format';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { Report, WakeUp } from '@/api/generated';
+import { CheckRow, DetailRow, RowGroup, type IconName } from '@/components/ui';
+import { formatMinutes } from '@/lib/format/dates';
+import { useTimeZone } from '@/lib/hooks/use-app';
+
+interface ReportCardProps {
+  report: Omit<Report, 'id' | 'shiftId' | 'authorId' | 'status' | 'updatedAt' | 'submittedAt'>;
+  /** The shift's tasks. Without them, only the completed tasks are listed. */
+  tasks?: string[];
+}
+
+/** "2:10 am – 2:35 am · 25 min" */
+export function formatWakeUpTimes(wakeUp: WakeUp, timeZone: string): string {
+  return `${formatTimeRange(wakeUp.start, wakeUp.end, timeZone)} · ${formatMinutes(calculateDurationMinutes(wakeUp))}`;
+}
+
+function describeMedication({
+  medicationGiven,
+  medicationDetail,
+}: ReportCardProps['report']): string {
+  if (medicationGiven === null) return '';
+  return medicationGiven ? medicationDetail || 'Given' : 'None given';
+}
+
+/** A shift report, read-only. Unanswered questions are left out. */
+export function ReportCard({ report, tasks = [] }: ReportCardProps): ReactElement {
+  const timeZone = useTimeZone();
+  // A completed task stays on the record even if it has since been removed from the shift.
+  const listedTasks = [...new Set([...tasks, ...report.tasksDone])];
+  const answers: { label: string; icon: IconName; text: string }[] = [
+    { label: 'Summary', icon: 'document-text-outline', text: report.summary },
+    {
+      label: 'Mood',
+      icon: 'happy-outline',
+      text: report.mood ? `${MOOD_LABELS[report.mood - 1]} (${report.mood} of 5)` : '',
+    },
+    { label: 'Meals and fluids', icon: 'restaurant-outline', text: report.mealsFluids },
+    { label: 'Medication', icon: 'medkit-outline', text: describeMedication(report) },
+    {
+      label: 'Wake-ups',
+      icon: 'moon-outline',
+      text: report.wakeUps
+        .map((wakeUp) => `${formatWakeUpTimes(wakeUp, timeZone)}\n${wakeUp.reason}`)
+        .join('\n\n'),
+    },
+    { label: 'For the next worker', icon: 'swap-horizontal-outline', text: report.handover },
+  ];
+  const givenAnswers = answers.filter(({ text }) => text);
+  return (
+    <RowGroup>
+      {givenAnswers.length === 0 && <DetailRow label="Summary">Nothing written yet</DetailRow>}
+      {givenAnswers.map(({ label, icon, text }) => (
+        <DetailRow key={label} label={label} icon={icon}>
+          {text}
+        </DetailRow>
+      ))}
+      {listedTasks.length > 0 && (
+        <View>
+          {listedTasks.map((task) => (
+            <CheckRow key={task} label={task} value={report.tasksDone.includes(task)} />
+          ))}
+        </View>
+      )}
+    </RowGroup>
+  );
+}
