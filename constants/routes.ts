@@ -28,6 +28,7 @@ export const ROUTES = {
 
   // Coordinators
   home: '/home',
+  homeShifts: (group: string): string => `/manage/today/${group}`,
   teamRoster: '/team-roster',
   approvals: (queue?: 'requests' | 'timesheets' | 'leave' | 'incidents'): string =>
     `/approvals${queue ? `?queue=${queue}` : ''}`,

@@ -1,0 +1,1 @@
+export { HomeShiftsScreen as default } from '@/features/coordinator-home';
