@@ -40,9 +40,12 @@ export const ROUTES = {
   manageShift: (id: string): string => `/manage/shifts/${id}`,
   findWorker: (shiftId: string): string => `/manage/shifts/${shiftId}/find-worker`,
   newClient: '/manage/clients/new',
+  editClient: (id: string): string => `/manage/clients/${id}/edit`,
+  clientTimeline: (id: string): string => `/manage/clients/${id}/timeline`,
   clientRecord: (id: string): string => `/manage/clients/${id}/record`,
   newTeamMember: '/manage/team/new',
   teamMember: (id: string): string => `/manage/team/${id}`,
+  editTeamMember: (id: string): string => `/manage/team/${id}/edit`,
   recordLeave: (workerId: string): string => `/manage/team/${workerId}/leave`,
   importFile: (kind: 'clients' | 'users'): string => `/manage/import/${kind}`,
 };

@@ -50,7 +50,10 @@ function createResolver<Values extends FieldValues>(
 }
 
 // A draft holds only what was changed, so an old draft cannot undo somebody else's edit to another field.
-function pickChangedValues(values: FieldValues, defaultValues: FieldValues): FieldValues {
+export function pickChangedValues<Values extends FieldValues>(
+  values: Values,
+  defaultValues: Values,
+): Partial<Values> {
   const changedEntries = Object.entries(values).filter(
     ([name, value]) => JSON.stringify(value) !== JSON.stringify(defaultValues[name]),
   );

@@ -1,0 +1,1 @@
+export { NewClientScreen } from './screens/NewClientScreen';
