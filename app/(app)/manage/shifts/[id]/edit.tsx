@@ -1,0 +1,1 @@
+export { EditShiftScreen as default } from '@/features/rostering';

@@ -1,0 +1,2 @@
+export { EditShiftScreen } from './screens/EditShiftScreen';
+export { NewShiftScreen } from './screens/NewShiftScreen';
