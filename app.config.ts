@@ -2,6 +2,8 @@ import type { ExpoConfig } from 'expo/config';
 
 const IDENTIFIER = 'com.alongside.roster';
 const BACKGROUND_COLOR = '#050508';
+const CAMERA_PERMISSION =
+  'Alongside uses the camera when you add a photo to a note, an incident report or a client profile.';
 const googleMapsKey = process.env.GOOGLE_MAPS_API_KEY;
 
 const config: ExpoConfig = {
@@ -47,6 +49,23 @@ const config: ExpoConfig = {
           "Alongside records where you are when you clock in or out, to show you're with your client. It never tracks you in between.",
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
+      },
+    ],
+    [
+      'expo-camera',
+      {
+        cameraPermission: CAMERA_PERMISSION,
+        microphonePermission: false,
+        recordAudioAndroid: false,
+        barcodeScannerEnabled: false,
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: 'Alongside sees only the photos that you choose to add to a record.',
+        cameraPermission: CAMERA_PERMISSION,
+        microphonePermission: false,
       },
     ],
     [

@@ -1,14 +1,15 @@
 import { RECORD_FLAG_LABELS } from '@domain/record-flags';
 import type { ReactElement } from 'react';
+import type { Note } from '@/api/generated';
 import { AppText, Badge, Panel, Row } from '@/components/ui';
 import { formatDayAndTime } from '@/lib/format/dates';
-
 import { useCurrentUser, useTimeZone } from '@/lib/hooks/use-app';
 import { useToday } from '@/lib/hooks/use-now';
 import type { NoteView } from '@/lib/sync/overlay';
+import { PhotoStrip } from './PhotoStrip';
 import { SyncBadge } from './SyncBadge';
 
-export function NoteCard({ note }: { note: NoteView }): ReactElement {
+export function NoteCard({ note }: { note: Note & Partial<NoteView> }): ReactElement {
   const author = note.authorId === useCurrentUser().id ? 'Your note' : note.authorName;
   const time = formatDayAndTime(note.createdAt, useTimeZone(), useToday());
   return (
@@ -23,6 +24,7 @@ export function NoteCard({ note }: { note: NoteView }): ReactElement {
         ))}
       </Row>
       <AppText selectable>{note.body}</AppText>
+      <PhotoStrip photoUrls={note.photoUrls} photoFileNames={note.photoFileNames} />
     </Panel>
   );
 }

@@ -6,6 +6,7 @@ export { Button, IconButton, type ButtonProps } from './Button';
 export { Chip, Segments, type Option } from './Choices';
 export { EmptyState, type EmptyStateProps } from './EmptyState';
 export { FrostedFill } from './FrostedFill';
+export { FullScreenModal } from './FullScreenModal';
 export { Icon, ICON_FONT_ASSET, IconTile, type IconName } from './Icon';
 export { LogoMark } from './LogoMark';
 export { Divider, FeaturePanel, Panel, PressablePanel, RowGroup } from './Panel';

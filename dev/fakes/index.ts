@@ -3,6 +3,7 @@ import type { DeviceServices, KeyValueStorage } from '@/lib/device/device-servic
 import { fakeDateTimePicker } from './fake-date-time-picker';
 import { createFakeLocation, type FakeLocation } from './fake-location';
 import { createFakeNetwork, type FakeNetwork } from './fake-network';
+import { createFakePhotoCapture, type FakePhotoCapture } from './fake-photo-capture';
 import { createFakePhotoFiles, type FakePhotoFiles } from './fake-photo-files';
 import { createFakeTokenStorage } from './fake-storage';
 import { FakeMapPin } from './FakeMapPin';
@@ -10,6 +11,7 @@ import { FakeMapPin } from './FakeMapPin';
 export interface FakeDeviceServices extends DeviceServices {
   network: FakeNetwork;
   location: FakeLocation;
+  photoCapture: FakePhotoCapture;
   photoFiles: FakePhotoFiles;
   /** What the app asked of the phone, for example `call 000`. */
   systemCalls: string[];
@@ -27,6 +29,7 @@ export function createFakeDeviceServices(
     location: createFakeLocation(),
     dateTimePicker: fakeDateTimePicker,
     MapPin: FakeMapPin,
+    photoCapture: createFakePhotoCapture(),
     photoFiles: createFakePhotoFiles(),
     systemCalls,
     system: {

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getAdapter } from 'axios';
 import { createFakeDeviceServices, type FakeDeviceServices } from '../fakes';
 import { browserDateTimePicker } from './browser-date-time-picker';
+import { browserPhotoCapture } from './browser-photo-capture';
 
 /** A query parameter of the first page load, kept for the tab because navigation drops it. */
 export function readSetting(name: string): string | null {
@@ -15,4 +16,5 @@ export const apiBaseUrl = `http://${window.location.hostname}:${Number(readSetti
 export const services: FakeDeviceServices = {
   ...createFakeDeviceServices(getAdapter('xhr'), AsyncStorage),
   dateTimePicker: browserDateTimePicker,
+  photoCapture: browserPhotoCapture,
 };

@@ -1,6 +1,6 @@
 import type { Coordinates } from '@domain/distance';
 import type { AxiosAdapter } from 'axios';
-import type { ComponentType } from 'react';
+import type { ComponentType, Ref } from 'react';
 
 export interface TokenStorage {
   readToken(): Promise<string | null>;
@@ -49,12 +49,37 @@ export interface MapPinProps extends Coordinates {
 
 /** Photos that wait for upload, kept by a name relative to the app's document directory. */
 export interface PhotoFiles {
-  /** Resizes the image at `sourceUri`, stores it as a JPEG and resolves to its file name. */
+  /** Resizes the image at `sourceUri`, moves it out of the cache as a JPEG and resolves to its file name. */
   savePhoto(sourceUri: string): Promise<string>;
   getPhotoUri(fileName: string): string;
   /** The multipart value of a stored photo; null when the file is missing. */
   createUploadPart(fileName: string): Blob | null;
   deletePhoto(fileName: string): void;
+}
+
+/** `denied` can be requested again; `blocked` can be changed only in the phone's settings. */
+export type CameraPermission = 'granted' | 'denied' | 'blocked';
+
+export interface ViewfinderHandle {
+  /** Resolves to the URI of a temporary image, or to undefined when none was taken. */
+  takePhoto(): Promise<string | undefined>;
+}
+
+export interface ViewfinderProps {
+  ref: Ref<ViewfinderHandle>;
+  facing: 'back' | 'front';
+  isFlashOn: boolean;
+  /** `takePhoto` must not be called before this. */
+  onReady(): void;
+  onError(): void;
+}
+
+export interface PhotoCapture {
+  requestCameraPermission(): Promise<CameraPermission>;
+  /** The live camera image, which fills its parent. */
+  Viewfinder: ComponentType<ViewfinderProps>;
+  /** Resolves to the URIs of at most `maxCount` temporary images; empty when cancelled. */
+  pickLibraryPhotos(maxCount: number): Promise<string[]>;
 }
 
 export interface SystemService {
@@ -73,6 +98,7 @@ export interface DeviceServices {
   dateTimePicker: DateTimePickerService;
   /** Null when the build has no map key. */
   MapPin: ComponentType<MapPinProps> | null;
+  photoCapture: PhotoCapture;
   photoFiles: PhotoFiles;
   system: SystemService;
 }

@@ -9,6 +9,7 @@ import { mirrorToStorage } from '@/lib/store/store-mirror';
 import { queueChanged } from '@/lib/store/sync-slice';
 import { EMPTY_QUEUE_STATE } from '@/lib/sync/queue-types';
 import { SyncQueue } from '@/lib/sync/sync-queue';
+import { watchDraftPhotos } from './draft-photos';
 import { openStoredDrafts, openStoredReadCache } from './stored-values';
 
 const DRAFT_WRITE_DELAY_MS = 300;
@@ -53,6 +54,7 @@ export async function openUserData(
   if (cache.status === 'loaded' && cache.state.userId === userId)
     store.dispatch(readCacheLoaded(trimReadCache(cache.state, Date.now())));
 
+  const stopWatchingDraftPhotos = watchDraftPhotos(store, services.photoFiles);
   const mirrors = [
     mirrorToStorage(store, {
       select: (state) => state.drafts,
@@ -72,6 +74,7 @@ export async function openUserData(
       await Promise.all(mirrors.map((mirror) => mirror.flush()));
     },
     async close() {
+      stopWatchingDraftPhotos();
       await Promise.all([syncQueue.close(), ...mirrors.map((mirror) => mirror.stop())]);
       store.dispatch(queueChanged(EMPTY_QUEUE_STATE));
       await Promise.allSettled([storedCache.save({ ...EMPTY_READ_CACHE, userId: null })]);

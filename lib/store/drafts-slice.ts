@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { sessionEnded } from './session-slice';
+import { queueChanged } from './sync-slice';
 
 export interface DraftsState {
   /** The changed fields of each unsent form, by draft key. */
@@ -7,6 +8,13 @@ export interface DraftsState {
 }
 
 const initialState: DraftsState = { valuesByKey: {} };
+
+const QUEUE_ITEM_KEY_PREFIX = 'queue-item:';
+
+/** The key of a correction to a queue item. That draft is discarded when the item leaves the queue. */
+export function getQueueItemDraftKey(itemId: string): string {
+  return QUEUE_ITEM_KEY_PREFIX + itemId;
+}
 
 export const draftsSlice = createSlice({
   name: 'drafts',
@@ -20,7 +28,17 @@ export const draftsSlice = createSlice({
       delete state.valuesByKey[action.payload];
     },
   },
-  extraReducers: (builder) => builder.addCase(sessionEnded, () => initialState),
+  extraReducers: (builder) =>
+    builder
+      .addCase(sessionEnded, () => initialState)
+      .addCase(queueChanged, (state, { payload: queue }) => {
+        if (queue.storageStatus === 'unreadable') return;
+        const queuedKeys = queue.items.map(({ id }) => getQueueItemDraftKey(id));
+        for (const key of Object.keys(state.valuesByKey)) {
+          if (key.startsWith(QUEUE_ITEM_KEY_PREFIX) && !queuedKeys.includes(key))
+            delete state.valuesByKey[key];
+        }
+      }),
 });
 
 export const { draftsLoaded, draftChanged, draftDiscarded } = draftsSlice.actions;

@@ -4,16 +4,16 @@ import { countCodePoints } from '@domain/text';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { FormScreen, TextField } from '@/components/forms';
+import { FailedItemBanner, FormScreen, PhotosField, TextField } from '@/components/forms';
 import { goBack, PlaceholderScreen } from '@/components/layout';
 import { AppText } from '@/components/ui';
 import { formatShiftSubject } from '@/lib/format/shifts';
 import { useSyncQueue, useTimeZone } from '@/lib/hooks/use-app';
 import { useAppForm } from '@/lib/hooks/use-app-form';
+import { useFailedItem, type FailedItem } from '@/lib/hooks/use-failed-item';
 import { getNow } from '@/lib/hooks/use-now';
 import { useShift } from '@/lib/hooks/use-shift';
 import { useToast } from '@/lib/hooks/use-toast';
-import type { ShiftView } from '@/lib/sync/overlay';
 
 const TITLE = 'Shift note';
 
@@ -31,22 +31,33 @@ function CharacterCount({ text }: { text: string }): ReactElement {
   );
 }
 
-function NoteForm({ shift }: { shift: ShiftView }): ReactElement {
+interface NoteFormProps {
+  shiftId: string;
+  subject: string;
+  failedItem?: FailedItem<'note'>;
+}
+
+function NoteForm({ shiftId, subject, failedItem }: NoteFormProps): ReactElement {
   const syncQueue = useSyncQueue();
   const showToast = useToast();
-  const subject = formatShiftSubject(shift, useTimeZone());
+  const originalNote = failedItem?.item.body;
   const form = useAppForm({
-    draftKey: `note:${shift.id}`,
-    defaultValues: { body: '' },
+    draftKey: failedItem?.draftKey ?? `note:${shiftId}`,
+    defaultValues: {
+      body: originalNote?.body ?? '',
+      photoFileNames: failedItem?.photoFileNames ?? [],
+    },
     validate: validateNote,
-    async onSubmit({ body }) {
+    async onSubmit({ body, photoFileNames }) {
       await syncQueue.enqueueWrite({
         write: {
           type: 'note',
-          shiftId: shift.id,
-          body: { shiftId: shift.id, body: body.trim(), deviceAt: getNow() },
+          shiftId,
+          body: { shiftId, body: body.trim(), deviceAt: originalNote?.deviceAt ?? getNow() },
         },
         subject,
+        photoFileNames,
+        replacedItemId: failedItem?.item.id,
       });
       showToast('Note saved');
       goBack();
@@ -55,6 +66,7 @@ function NoteForm({ shift }: { shift: ShiftView }): ReactElement {
 
   return (
     <FormScreen title={TITLE} form={form} submitLabel="Save note">
+      {failedItem && <FailedItemBanner item={failedItem.item} />}
       <AppText variant="overline" tone="muted">
         {subject}
       </AppText>
@@ -68,17 +80,29 @@ function NoteForm({ shift }: { shift: ShiftView }): ReactElement {
         style={styles.body}
         renderFooter={(text) => <CharacterCount text={text} />}
       />
+      <PhotosField control={form.control} />
     </FormScreen>
   );
 }
 
-export function NoteScreen(): ReactElement {
-  const { id } = useLocalSearchParams<{ id: string }>();
-  const query = useShift(id);
+function NewNote({ shiftId }: { shiftId: string }): ReactElement {
+  const timeZone = useTimeZone();
+  const query = useShift(shiftId);
   return query.data ? (
-    <NoteForm shift={query.data} />
+    <NoteForm shiftId={shiftId} subject={formatShiftSubject(query.data, timeZone)} />
   ) : (
     <PlaceholderScreen title={TITLE} query={query} skeletonHeights={[200]} />
+  );
+}
+
+export function NoteScreen(): ReactElement {
+  const { id, itemId } = useLocalSearchParams<{ id: string; itemId?: string }>();
+  const failedItem = useFailedItem('note', itemId);
+  // A failed note opens without its shift, which the worker may no longer be permitted to read.
+  return failedItem ? (
+    <NoteForm shiftId={id} subject={failedItem.item.subject} failedItem={failedItem} />
+  ) : (
+    <NewNote shiftId={id} />
   );
 }
 

@@ -4,6 +4,7 @@ import { nativeDateTimePicker } from './date-time-picker';
 import { nativeLocation } from './location';
 import { isMapAvailable, NativeMapPin } from './NativeMapPin';
 import { createNativeNetwork } from './network';
+import { nativePhotoCapture } from './photo-capture';
 import { nativePhotoFiles } from './photo-files';
 import { nativeSystem } from './system';
 import { nativeTokenStorage } from './token-storage';
@@ -16,6 +17,7 @@ export function createNativeDeviceServices(apiBaseUrl: string): DeviceServices {
     location: nativeLocation,
     dateTimePicker: nativeDateTimePicker,
     MapPin: isMapAvailable ? NativeMapPin : null,
+    photoCapture: nativePhotoCapture,
     photoFiles: nativePhotoFiles,
     system: nativeSystem,
   };

@@ -11,7 +11,7 @@ function getPhotoFile(fileName: string): File {
   return new File(Paths.document, 'photos', fileName);
 }
 
-async function savePhoto(sourceUri: string): Promise<string> {
+async function storeResizedCopy(sourceUri: string): Promise<string> {
   const manipulator = ImageManipulator.manipulate(sourceUri);
   const { width, height } = await manipulator.renderAsync();
   if (Math.max(width, height) > MAX_EDGE_PIXELS) {
@@ -26,8 +26,15 @@ async function savePhoto(sourceUri: string): Promise<string> {
   return fileName;
 }
 
+// The camera and the library picker leave a full-size copy, with its EXIF position, in the cache.
+function deleteCachedOriginal(sourceUri: string): void {
+  const file = new File(sourceUri);
+  if (file.uri.startsWith(Paths.cache.uri) && file.exists) file.delete();
+}
+
 export const nativePhotoFiles: PhotoFiles = {
-  savePhoto,
+  savePhoto: (sourceUri) =>
+    storeResizedCopy(sourceUri).finally(() => deleteCachedOriginal(sourceUri)),
   getPhotoUri: (fileName) => getPhotoFile(fileName).uri,
   createUploadPart(fileName) {
     const file = getPhotoFile(fileName);

@@ -1,0 +1,108 @@
+import type { IncidentCategory } from '@domain/incident';
+import { INCIDENT_SEVERITY_LABELS, INCIDENT_STATUS_LABELS } from '@domain/incident-labels';
+import { router } from 'expo-router';
+import { memo, type ReactElement } from 'react';
+import type { Incident } from '@/api/generated';
+import {
+  AppText,
+  Badge,
+  Column,
+  Icon,
+  IconTile,
+  PressablePanel,
+  Row,
+  type BadgeProps,
+  type IconName,
+} from '@/components/ui';
+import { ROUTES } from '@/constants/routes';
+import { formatDayAndTime } from '@/lib/format/dates';
+import {
+  formatIncidentTitle,
+  getCountdownBadge,
+  INCIDENT_SEVERITY_TONES,
+} from '@/lib/format/incidents';
+import { useCurrentUser, useTimeZone } from '@/lib/hooks/use-app';
+import { useNow, useToday } from '@/lib/hooks/use-now';
+import type { SyncStatus } from '@/lib/sync/overlay';
+import { SYNC_BADGES } from './SyncBadge';
+
+type ShownIncident = Incident & { syncStatus?: SyncStatus };
+
+const CATEGORY_ICONS: Record<IncidentCategory, IconName> = {
+  injury: 'bandage-outline',
+  behaviour: 'flash-outline',
+  medication: 'medkit-outline',
+  property: 'home-outline',
+  abuse_or_neglect: 'shield-outline',
+  other: 'warning-outline',
+};
+
+const STATUS_TONES = { submitted: 'neutral', under_review: 'accent', closed: 'success' } as const;
+
+export function getIncidentIcon({ category }: Incident): IconName {
+  return CATEGORY_ICONS[category];
+}
+
+/** The severity, then the sync state or the review status. */
+export function listIncidentBadges({ severity, status, syncStatus }: ShownIncident): BadgeProps[] {
+  return [
+    {
+      label: `${INCIDENT_SEVERITY_LABELS[severity]} severity`,
+      tone: INCIDENT_SEVERITY_TONES[severity],
+    },
+    syncStatus
+      ? SYNC_BADGES[syncStatus]
+      : { label: INCIDENT_STATUS_LABELS[status], tone: STATUS_TONES[status] },
+  ];
+}
+
+/** A list row for either role, which opens the incident. */
+export const IncidentCard = memo(function IncidentCard({
+  incident,
+}: {
+  incident: ShownIncident;
+}): ReactElement {
+  const now = useNow();
+  const isOwn = incident.reporterId === useCurrentUser().id;
+  const time = formatDayAndTime(incident.occurredAt, useTimeZone(), useToday());
+  const title = formatIncidentTitle(incident);
+  const subtitle = isOwn ? time : `${time} · ${incident.reporterName}`;
+
+  const badges = listIncidentBadges(incident);
+  const dueAt = incident.reportable?.nextNotificationDueAt;
+  if (dueAt) {
+    const { label, tone } = getCountdownBadge(dueAt, now);
+    badges.push({ label: `NDIS notification ${label.toLowerCase()}`, tone, icon: 'alarm-outline' });
+  }
+
+  return (
+    <PressablePanel
+      label={[title, subtitle, ...badges.map(({ label }) => label)].join(', ')}
+      onPress={() => router.push(ROUTES.incident(incident.id))}
+    >
+      <Row gap="md">
+        <IconTile
+          name={getIncidentIcon(incident)}
+          tone={INCIDENT_SEVERITY_TONES[incident.severity]}
+        />
+        <Column gap="none" fill>
+          <AppText variant="bodyStrong" numberOfLines={2}>
+            {title}
+          </AppText>
+          <AppText variant="caption" tone="muted">
+            {subtitle}
+          </AppText>
+        </Column>
+        <Icon name="chevron-forward" size={18} tone="muted" />
+      </Row>
+      <AppText tone="secondary" numberOfLines={2}>
+        {incident.description}
+      </AppText>
+      <Row wrap>
+        {badges.map((badge) => (
+          <Badge key={badge.label} {...badge} />
+        ))}
+      </Row>
+    </PressablePanel>
+  );
+});

@@ -1,0 +1,62 @@
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement, ReactNode } from 'react';
+import { Modal, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { COLORS, ColorSchemeContext, spacing } from '@/theme';
+import { AppText } from './AppText';
+import { IconButton } from './Button';
+import { Row } from './Stacks';
+
+interface FullScreenModalProps {
+  title: string;
+  /** A row of controls under the content. */
+  controls?: ReactNode;
+  onClose(): void;
+  children: ReactNode;
+}
+
+/** Covers the screen for as long as it is rendered. It is dark in both themes, to suit photos. */
+export function FullScreenModal({
+  title,
+  controls,
+  onClose,
+  children,
+}: FullScreenModalProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      aria-label={title}
+      animationType="fade"
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onClose}
+    >
+      <StatusBar style="light" />
+      <ColorSchemeContext value="dark">
+        {/* On Android a Modal is a separate window, outside the app's gesture root. */}
+        <GestureHandlerRootView
+          style={[styles.page, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
+        >
+          <Row justify="space-between" style={styles.header}>
+            <AppText role="heading" variant="headline">
+              {title}
+            </AppText>
+            <IconButton icon="close" variant="surface" label="Close" onPress={onClose} />
+          </Row>
+          <View style={styles.content}>{children}</View>
+          <Row justify="space-evenly" style={styles.controls}>
+            {controls}
+          </Row>
+        </GestureHandlerRootView>
+      </ColorSchemeContext>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: COLORS.dark.pageGradient[0] },
+  header: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  content: { flex: 1, overflow: 'hidden' },
+  controls: { paddingVertical: spacing.xl },
+});
