@@ -1,23 +1,18 @@
 import { INCIDENT_CATEGORY_LABELS } from '@domain/incident-labels';
-import { calculateMinutesBetween, type Instant } from '@domain/instant';
+import type { Instant } from '@domain/instant';
 import { formatCount } from '@domain/text';
 import { toLocalDate } from '@domain/time-zone';
 import type { CoordinatorHome, SeriousIncident, Shift } from '@/api/generated';
 import type { IconName } from '@/components/ui';
 import { ROUTES } from '@/constants/routes';
-import {
-  formatAge,
-  formatDayAndTime,
-  formatDayAndTimeRange,
-  formatMinutes,
-} from '@/lib/format/dates';
+import { formatAge, formatDayAndTimeRange } from '@/lib/format/dates';
+import { getCountdownBadge } from '@/lib/format/incidents';
 import { getFirstName } from '@/lib/format/names';
 import { getShiftTitle } from '@/lib/format/shifts';
 import type { Tone } from '@/theme';
 import { getHomeShiftHref } from './home-shift-groups';
 
 const MAX_SHIFT_ROWS_PER_GROUP = 2;
-const COUNTDOWN_MINUTES = 24 * 60;
 
 /** A row of "Needs you now". */
 export interface UrgentItem {
@@ -31,15 +26,6 @@ export interface UrgentItem {
 
 type ItemText = Pick<UrgentItem, 'title' | 'subtitle'>;
 
-function describeDeadline(dueAt: Instant, now: Instant, timeZone: string): string {
-  const remainingMinutes = calculateMinutesBetween(now, dueAt);
-  if (remainingMinutes <= 0)
-    return `Overdue: Commission notification was due ${formatAge(dueAt, now)}`;
-  return remainingMinutes <= COUNTDOWN_MINUTES
-    ? `${formatMinutes(remainingMinutes)} left to notify the Commission`
-    : `Notify the Commission by ${formatDayAndTime(dueAt, timeZone, toLocalDate(now, timeZone))}`;
-}
-
 function getIncidentTitle({ severity, category, nextNotificationDueAt }: SeriousIncident): string {
   if (severity === 'critical') return 'Critical incident';
   if (severity === 'high') return 'High-severity incident';
@@ -49,7 +35,6 @@ function getIncidentTitle({ severity, category, nextNotificationDueAt }: Serious
 function listIncidentItems(
   { items, totalCount }: CoordinatorHome['seriousIncidents'],
   now: Instant,
-  timeZone: string,
 ): UrgentItem[] {
   const appearance = { icon: 'warning', tone: 'danger' } as const;
   const rows = items.map((incident) => ({
@@ -57,7 +42,7 @@ function listIncidentItems(
     key: incident.id,
     title: [getIncidentTitle(incident), incident.clientName].filter(Boolean).join(' · '),
     subtitle: incident.nextNotificationDueAt
-      ? describeDeadline(incident.nextNotificationDueAt, now, timeZone)
+      ? `Notify the Commission: ${getCountdownBadge(incident.nextNotificationDueAt, now).label.toLowerCase()}`
       : `${incident.reporterName} · ${formatAge(incident.occurredAt, now)}`,
     href: ROUTES.incident(incident.id),
   }));
@@ -105,7 +90,7 @@ export function listUrgentItems(
   }
 
   return [
-    ...listIncidentItems(home.seriousIncidents, now, timeZone),
+    ...listIncidentItems(home.seriousIncidents, now),
     ...listShiftItems('missing_clock_in', (shift) => ({
       title: `${getFirstName(shift.workerName ?? '')} hasn't clocked in`,
       subtitle: `${getShiftTitle(shift)} · started ${formatAge(shift.start, now)}`,

@@ -7,6 +7,7 @@ import { Button, Row } from '@/components/ui';
 import { ROUTES } from '@/constants/routes';
 import { useCachedQuery } from '@/lib/hooks/use-cached-query';
 import { NeedsYouNowSection } from '../components/NeedsYouNowSection';
+import { QueuesSection } from '../components/QueuesSection';
 import { findNextSetupStep, SetupGuide } from '../components/SetupGuide';
 import { TodayPanel } from '../components/TodayPanel';
 
@@ -50,7 +51,7 @@ export function HomeScreen(): ReactElement {
         <>
           <TodayPanel counts={home.todayCounts} />
           <NeedsYouNowSection home={home} sickCallAlerts={sickCallAlerts} />
-          {/* queues */}
+          <QueuesSection counts={home.queueCounts} />
           {otherAlerts.length > 0 && <UnreadAlertsSection alerts={otherAlerts} />}
         </>
       )}
