@@ -12,6 +12,9 @@ export default function SignedInLayout(): ReactElement {
   return (
     <Stack screenOptions={{ headerShown: false }}>
       <Stack.Screen name="(drawer)" />
+      <Stack.Protected guard={role === 'worker'}>
+        <Stack.Screen name="requests" />
+      </Stack.Protected>
       <Stack.Protected guard={role === 'coordinator'}>
         <Stack.Screen name="manage" />
       </Stack.Protected>

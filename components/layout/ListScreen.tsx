@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column, EmptyState, type EmptyStateProps } from '@/components/ui';
@@ -19,6 +19,7 @@ interface ListScreenProps<Item> extends Omit<ScreenFrameProps, 'children'> {
   listHeader?: ReactNode;
   skeletonHeights?: number[];
   listProps?: Partial<FlashListProps<Item>>;
+  listRef?: Ref<FlashListRef<Item>>;
 }
 
 /** A virtualised list with every state: loading, empty, error, offline and loading more. */
@@ -29,6 +30,7 @@ export function ListScreen<Item extends { id: string }>({
   listHeader,
   skeletonHeights,
   listProps,
+  listRef,
   toolbar,
   ...frameProps
 }: ListScreenProps<Item>): ReactElement {
@@ -45,6 +47,7 @@ export function ListScreen<Item extends { id: string }>({
       }
     >
       <FlashList
+        ref={listRef}
         data={query.items ?? []}
         keyExtractor={(item) => item.id}
         renderItem={({ item }) => (

@@ -1,16 +1,17 @@
 import { getWeekday } from '@domain/local-date';
 import { formatTime, formatWeekday } from '@domain/time-format';
 import { toLocalDate } from '@domain/time-zone';
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Shift } from '@/api/generated';
 import {
   AppText,
   Badge,
   Column,
+  Divider,
   Panel,
-  PressablePanel,
   Row,
+  Touchable,
   type BadgeProps,
 } from '@/components/ui';
 import { formatShiftLength } from '@/lib/format/dates';
@@ -30,6 +31,8 @@ interface ShiftCardProps {
   badge?: BadgeProps;
   /** Keep its identity stable, so that the memoized card skips renders. */
   onPress?(shift: Shift): void;
+  /** Sits under the pressable area, so it may hold controls. */
+  footer?: ReactNode;
 }
 
 export const ShiftCard = memo(function ShiftCard({
@@ -37,6 +40,7 @@ export const ShiftCard = memo(function ShiftCard({
   detail,
   badge,
   onPress,
+  footer,
 }: ShiftCardProps): ReactElement {
   const colors = useColors();
   const timeZone = useTimeZone();
@@ -64,7 +68,7 @@ export const ShiftCard = memo(function ShiftCard({
   const isBadgeInline = width / fontScale >= MIN_INLINE_BADGE_WIDTH;
 
   const content = (
-    <Row gap="md">
+    <Row gap="md" style={styles.content}>
       <Column gap="none" style={{ minWidth: 70 * fontScale }}>
         <AppText variant="bodyStrong">{startText}</AppText>
         <AppText variant="caption" tone="muted">
@@ -96,20 +100,26 @@ export const ShiftCard = memo(function ShiftCard({
       {isBadgeInline && <Badge {...shownBadge} />}
     </Row>
   );
-  if (!onPress) return <Panel style={styles.card}>{content}</Panel>;
   return (
-    <PressablePanel
-      label={`${title}, ${startText} to ${endText}, ${subtitle}, ${shownBadge.label}`}
-      onPress={() => onPress(shift)}
-      style={styles.card}
-    >
-      {content}
-    </PressablePanel>
+    <Panel isFlush>
+      {onPress ? (
+        <Touchable
+          label={`${title}, ${startText} to ${endText}, ${subtitle}, ${shownBadge.label}`}
+          onPress={() => onPress(shift)}
+        >
+          {content}
+        </Touchable>
+      ) : (
+        content
+      )}
+      {footer && <Divider />}
+      {footer}
+    </Panel>
   );
 });
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: 14 },
+  content: { paddingHorizontal: spacing.lg, paddingVertical: 14 },
   rule: { width: 3, alignSelf: 'stretch', borderRadius: radius.pill },
   stackedBadge: { marginTop: spacing.xs },
 });

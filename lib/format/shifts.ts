@@ -1,4 +1,5 @@
 import type { Instant } from '@domain/instant';
+import { formatCount } from '@domain/text';
 import { formatLocalDate } from '@domain/time-format';
 import { toLocalDate } from '@domain/time-zone';
 import type { Shift } from '@/api/generated';
@@ -25,7 +26,11 @@ export function getShiftBadge(
 }
 
 /** The client's name, or the suburb of an open shift whose client the worker may not see. */
-export function getShiftTitle({ client }: Pick<Shift, 'client'>): string {
+export function getShiftTitle({
+  client,
+}: {
+  client: Pick<Shift['client'], 'preferredName' | 'suburb'>;
+}): string {
   return client.preferredName ?? (client.suburb ? `Shift in ${client.suburb}` : 'Open shift');
 }
 
@@ -42,4 +47,10 @@ export function formatDistance(distanceM: number): string {
   return Math.round(distanceM) < 1000
     ? `${Math.round(distanceM)} m`
     : `${(distanceM / 1000).toFixed(1)} km`;
+}
+
+/** "3 future shifts will be cancelled." */
+export function describeFutureShifts(count: number, outcome: 'reopened' | 'cancelled'): string {
+  if (count === 0) return 'No future shifts are affected.';
+  return `${formatCount(count, 'future shift')} will be ${outcome}.`;
 }

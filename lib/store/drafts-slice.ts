@@ -16,6 +16,11 @@ export function getQueueItemDraftKey(itemId: string): string {
   return QUEUE_ITEM_KEY_PREFIX + itemId;
 }
 
+/** Shift Detail ticks tasks into the report form's draft, so both use this key. */
+export function getReportDraftKey(shiftId: string): string {
+  return `report:${shiftId}`;
+}
+
 export const draftsSlice = createSlice({
   name: 'drafts',
   initialState,

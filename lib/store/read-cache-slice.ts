@@ -1,6 +1,6 @@
 import { createSlice, original, type PayloadAction, type UnknownAction } from '@reduxjs/toolkit';
 import { copyWithStructuralSharing, defaultSerializeQueryArgs } from '@reduxjs/toolkit/query';
-import { api } from '@/api/generated';
+import { api, type Client } from '@/api/generated';
 import { baseApi } from '@/api/http/base-api';
 import type { RequestFailure } from '@/api/http/request-failure';
 import { sessionEnded } from './session-slice';
@@ -16,13 +16,14 @@ export interface ReadCacheState {
   entries: Record<string, CacheEntry>;
   /** The clients in the latest offline snapshot. */
   clientIds: string[];
+  snapshotFetchedAtMs?: number;
 }
 
 const MAX_VIEWED_ENTRIES = 200;
 
-// Dry runs and polls are of no use offline, and the other two are stored through their parts.
+// Dry runs and polls are of no use offline, and the others are stored through their parts.
 const UNCACHED_ENDPOINTS =
-  /^(preview|check|pagedList$|getOfflineSnapshot$|getUnreadAlertCount$|getCurrentUser$)/;
+  /^(preview|check|pagedList$|getRosterWindow$|getOfflineSnapshot$|getUnreadAlertCount$|getCurrentUser$)/;
 
 export const EMPTY_READ_CACHE: ReadCacheState = { entries: {}, clientIds: [] };
 
@@ -77,6 +78,15 @@ function evictOldestViewedEntries(state: ReadCacheState): void {
   for (const [key] of viewedEntries.slice(MAX_VIEWED_ENTRIES)) delete state.entries[key];
 }
 
+/** Includes a client who was assigned, and whose profile was read, after the previous snapshot. */
+function listAssignedClientIds({ entries, clientIds }: ReadCacheState): string[] {
+  const viewedClientIds = Object.entries(entries).flatMap(([key, { data }]) => {
+    const { id, accessEndsAt } = data as Client;
+    return key === getCacheKey('getClient', { id }) && accessEndsAt === null ? id : [];
+  });
+  return [...new Set([...clientIds, ...viewedClientIds])];
+}
+
 /** The last response to each read, shown while a request is under way or cannot be made. */
 export const readCacheSlice = createSlice({
   name: 'readCache',
@@ -99,7 +109,7 @@ export const readCacheSlice = createSlice({
       })
       .addMatcher(api.endpoints.getOfflineSnapshot.matchFulfilled, (state, { payload, meta }) => {
         const clientIds = payload.clients.map(({ id }) => id);
-        const lostClientIds = state.clientIds.filter((id) => !clientIds.includes(id));
+        const lostClientIds = listAssignedClientIds(state).filter((id) => !clientIds.includes(id));
         for (const [key, entry] of Object.entries(state.entries)) {
           entry.isPrefetched = false;
           // Any response that mentions a client whom the worker has lost may hold their details.
@@ -107,6 +117,7 @@ export const readCacheSlice = createSlice({
             delete state.entries[key];
         }
         state.clientIds = clientIds;
+        state.snapshotFetchedAtMs = meta.fulfilledTimeStamp;
 
         const origin = { fetchedAtMs: meta.fulfilledTimeStamp, isPrefetched: true };
         for (const shift of payload.shifts)

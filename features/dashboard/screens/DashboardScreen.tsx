@@ -61,7 +61,7 @@ export function DashboardScreen(): ReactElement {
                 message="Your next shift will appear here."
                 action={{
                   label: 'See open shifts',
-                  onPress: () => router.navigate(`${ROUTES.roster}?tab=open`),
+                  onPress: () => router.navigate(ROUTES.openShifts),
                 }}
               />
             </Panel>

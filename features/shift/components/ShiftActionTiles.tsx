@@ -1,25 +1,47 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import type { Shift } from '@/api/generated';
 import { AppText, IconTile, PressablePanel, Row } from '@/components/ui';
 import { ROUTES } from '@/constants/routes';
 import { spacing } from '@/theme';
 
-const TILES = [
-  { label: 'Add note', icon: 'create-outline', tone: 'info', getHref: ROUTES.note },
-  { label: 'Report', icon: 'clipboard-outline', tone: 'accent', getHref: ROUTES.report },
-  { label: 'Timesheet', icon: 'time-outline', tone: 'success', getHref: ROUTES.timesheet },
-  { label: 'Incident', icon: 'warning-outline', tone: 'warning', getHref: ROUTES.newIncident },
-] as const;
+const NOTE_TILE = {
+  label: 'Add note',
+  icon: 'create-outline',
+  tone: 'info',
+  getHref: ROUTES.note,
+} as const;
+const REPORT_TILE = {
+  label: 'Report',
+  icon: 'clipboard-outline',
+  tone: 'accent',
+  getHref: ROUTES.report,
+} as const;
+const TIMESHEET_TILE = {
+  label: 'Timesheet',
+  icon: 'time-outline',
+  tone: 'success',
+  getHref: ROUTES.timesheet,
+} as const;
+const INCIDENT_TILE = {
+  label: 'Incident',
+  icon: 'warning-outline',
+  tone: 'warning',
+  getHref: ROUTES.newIncident,
+} as const;
 
-export function ShiftActionTiles({ shiftId }: { shiftId: string }): ReactElement {
+export function ShiftActionTiles({ shift }: { shift: Shift }): ReactElement {
+  const tiles = shift.clockInAt
+    ? [NOTE_TILE, REPORT_TILE, TIMESHEET_TILE, INCIDENT_TILE]
+    : [NOTE_TILE, INCIDENT_TILE];
   return (
     <Row align="stretch">
-      {TILES.map(({ label, icon, tone, getHref }) => (
+      {tiles.map(({ label, icon, tone, getHref }) => (
         <PressablePanel
           key={label}
           label={label}
-          onPress={() => router.push(getHref(shiftId))}
+          onPress={() => router.push(getHref(shift.id))}
           fill
           style={styles.tile}
         >

@@ -1,24 +1,18 @@
 import type { RequestContext } from '../context.ts';
-import { addDays } from '../domain/local-date.ts';
-import { getStartOfDay, toLocalDate } from '../domain/time-zone.ts';
+import { getOfflineSnapshotRange } from '../domain/offline-snapshot.ts';
 import { listCurrentAssignments } from '../repositories/assignment-listings.ts';
 import { listClockedInShifts, listOwnShiftsInRange } from '../repositories/worker-shifts.ts';
 import type { OfflineSnapshot } from '../schemas/offline-snapshot.ts';
 import { getClient } from './clients.ts';
 import { buildShiftDetails } from './shift-detail.ts';
 
-const SNAPSHOT_DAYS = 14;
-
 /** Includes all of today, so that a shift that has just ended can still be reported offline. */
 export function getOfflineSnapshot(context: RequestContext): OfflineSnapshot {
   const { database, clock, organization, caller } = context;
-  const today = toLocalDate(clock.now(), organization.timeZone);
+  const range = getOfflineSnapshotRange(clock.now(), organization.timeZone);
   const listings = [
     ...listClockedInShifts(database, organization.id, caller.id),
-    ...listOwnShiftsInRange(database, organization.id, caller.id, {
-      from: getStartOfDay(today, organization.timeZone),
-      to: getStartOfDay(addDays(today, SNAPSHOT_DAYS + 1), organization.timeZone),
-    }),
+    ...listOwnShiftsInRange(database, organization.id, caller.id, range),
   ];
   const listingsById = new Map(listings.map((listing) => [listing.id, listing]));
   const shifts = buildShiftDetails(context, [...listingsById.values()]);

@@ -1,0 +1,1 @@
+export { PastShiftsScreen } from './screens/PastShiftsScreen';

@@ -1,0 +1,2 @@
+export { RequestsScreen } from './screens/RequestsScreen';
+export { RosterScreen } from './screens/RosterScreen';

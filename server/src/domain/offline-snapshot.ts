@@ -1,0 +1,12 @@
+import type { Instant } from './instant.ts';
+import { addDays } from './local-date.ts';
+import { toInstantRange, type InstantRange } from './local-date-range.ts';
+import { toLocalDate } from './time-zone.ts';
+
+const SNAPSHOT_DAYS = 14;
+
+/** The range of a worker's shifts in a snapshot taken at `now`: today and the next 14 days. */
+export function getOfflineSnapshotRange(now: Instant, timeZone: string): Required<InstantRange> {
+  const today = toLocalDate(now, timeZone);
+  return toInstantRange({ from: today, to: addDays(today, SNAPSHOT_DAYS) }, timeZone);
+}
