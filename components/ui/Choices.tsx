@@ -9,6 +9,8 @@ import { Touchable, type TouchableProps } from './Touchable';
 export interface Option<Value> {
   value: Value;
   label: string;
+  /** In Segments, drawn above the label, where a long number cannot make the pill wrap. */
+  count?: number;
 }
 
 interface SegmentsProps<Value> {
@@ -40,20 +42,35 @@ export function Segments<Value>({
     >
       {options.map((option) => {
         const isSelected = option.value === value;
+        const hasCount = option.count !== undefined;
         const state =
           kind === 'tabs' ? { 'aria-selected': isSelected } : { 'aria-checked': isSelected };
         return (
           <Touchable
             key={option.label}
             role={kind === 'tabs' ? 'tab' : 'radio'}
-            label={option.label}
+            label={hasCount ? `${option.label} ${option.count}` : option.label}
             {...state}
             onPress={() => onChange(option.value)}
             style={[styles.segment, options.length <= 2 && styles.equalSegment]}
           >
             <View
-              style={[styles.segmentFill, isSelected && { backgroundColor: colors.accentFill }]}
+              style={[
+                styles.segmentFill,
+                hasCount && styles.countedFill,
+                isSelected && { backgroundColor: colors.accentFill },
+              ]}
             >
+              {hasCount && (
+                <AppText
+                  variant="headline"
+                  tone={isSelected ? 'onAccent' : 'primary'}
+                  isCentered
+                  isTabular
+                >
+                  {option.count}
+                </AppText>
+              )}
               <AppText
                 variant={options.length > 3 ? 'captionStrong' : 'label'}
                 tone={isSelected ? 'onAccent' : 'secondary'}
@@ -111,6 +128,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.feature,
     paddingHorizontal: 6,
   },
+  countedFill: { paddingHorizontal: 2, paddingTop: spacing.xs, paddingBottom: 6 },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

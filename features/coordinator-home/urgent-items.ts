@@ -42,7 +42,7 @@ function listIncidentItems(
     key: incident.id,
     title: [getIncidentTitle(incident), incident.clientName].filter(Boolean).join(' · '),
     subtitle: incident.nextNotificationDueAt
-      ? `Notify the Commission: ${getCountdownBadge(incident.nextNotificationDueAt, now).label.toLowerCase()}`
+      ? `Commission notice ${getCountdownBadge(incident.nextNotificationDueAt, now).label.toLowerCase()}`
       : `${incident.reporterName} · ${formatAge(incident.occurredAt, now)}`,
     href: ROUTES.incident(incident.id),
   }));

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { QueryPlaceholder } from '@/components/layout';
-import { Button, EmptyState, Panel, Segments } from '@/components/ui';
+import { Button, EmptyState, Panel, Segments, Skeleton } from '@/components/ui';
 import { ROUTES } from '@/constants/routes';
 import { ApproveAllBanner } from '../queues/ApproveAllBanner';
 import { QueueActionsProvider } from '../queues/QueueActionsProvider';
@@ -36,7 +35,18 @@ export function QueuesSection({ counts }: { counts: QueueCounts }): ReactElement
         onChange={setQueueName}
       />
       {queueName === 'timesheets' && <ApproveAllBanner />}
-      {!query.items && <QueryPlaceholder query={query} skeletonHeights={[200, 200]} />}
+      {!query.items && !query.failure && <Skeleton heights={[200, 200]} />}
+      {!query.items && query.failure && (
+        <Panel>
+          <EmptyState
+            isCompact
+            icon="cloud-offline-outline"
+            title="Couldn't load this queue"
+            message={query.failure.message}
+            action={{ label: 'Try again', onPress: query.refetch }}
+          />
+        </Panel>
+      )}
       {query.items?.map((item) => (
         <QueueItemCard key={item.id} item={item} />
       ))}

@@ -35,7 +35,7 @@ export function ApproveAllBanner(): ReactElement {
         <Banner
           tone="success"
           icon="checkmark-done-outline"
-          title={`${preview.count} match the clock`}
+          title={`${preview.count} ready to approve`}
           message={formatCount(preview.hours, 'hour')}
           action={{ label: 'Approve all', onPress: () => setConfirmedPreview(preview) }}
         />
@@ -44,7 +44,7 @@ export function ApproveAllBanner(): ReactElement {
         <ConfirmSheet
           title="Approve them all?"
           subtitle={formatTotals(confirmedPreview)}
-          message={`These have no flags and no changed times. Any that do stay in the queue for you to check.${confirmedPreview.hasMore ? ' More are waiting: approve all again afterwards.' : ''}`}
+          message={`These match the clock and have no flags. The others stay in the queue for you to check.${confirmedPreview.hasMore ? ' More are waiting: approve all again afterwards.' : ''}`}
           confirmLabel={`Approve ${formatCount(confirmedPreview.count, 'timesheet')}`}
           onConfirm={() => approveAll(confirmedPreview.ids)}
           onClose={() => setConfirmedPreview(null)}

@@ -65,8 +65,8 @@ export function LeaveReviewCard({ leave }: { leave: LeaveApplication }): ReactEl
     <Panel role="group" aria-label={`Leave for ${workerName}`}>
       <CardHeader
         workerName={workerName}
-        title={`${workerName} · ${LEAVE_TYPE_LABELS[leave.type]}`}
-        subtitle={formatLeavePeriod(leave) + length}
+        title={workerName}
+        subtitle={`${LEAVE_TYPE_LABELS[leave.type]}\n${formatLeavePeriod(leave)}${length}`}
         onPress={() => router.push(ROUTES.teamMember(leave.workerId))}
       />
       <Quotation text={leave.reason} />

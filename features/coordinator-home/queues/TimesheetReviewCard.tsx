@@ -35,7 +35,7 @@ function formatClaim({ breakMin, km, sleepoverMin, wakeUpMin }: TimesheetDetail)
     breakMin > 0 ? `${formatMinutes(breakMin)} break` : 'No break',
     km > 0 && `${km.toLocaleString('en-AU')} km`,
     sleepoverMin > 0 && `${formatMinutes(sleepoverMin)} sleepover`,
-    wakeUpMin > 0 && `woken for ${formatMinutes(wakeUpMin)}`,
+    wakeUpMin > 0 && `${formatMinutes(wakeUpMin)} awake`,
   ]
     .filter(Boolean)
     .join(' · ');

@@ -72,7 +72,7 @@ export function createRequestDecision(
   return {
     ...text,
     itemId: request.id,
-    subtitle: `${request.workerName} · ${formatShiftTimes(request.shift, timeZone)}`,
+    subtitle: `${request.workerName}\n${formatShiftTimes(request.shift, timeZone)}`,
     send: (dispatch, { comment }) =>
       dispatch(
         api.endpoints.reviewShiftRequest.initiate(
@@ -112,7 +112,7 @@ export function createTimesheetDecision(
   return {
     ...text,
     itemId: timesheet.id,
-    subtitle: `${timesheet.workerName} · ${formatShiftTimes(timesheet, timeZone)}`,
+    subtitle: `${timesheet.workerName}\n${formatShiftTimes(timesheet, timeZone)}`,
     send: (dispatch, { comment }) =>
       dispatch(
         api.endpoints.reviewTimesheet.initiate(
@@ -124,7 +124,7 @@ export function createTimesheetDecision(
 }
 
 function formatLeaveSubject(leave: LeaveApplication): string {
-  return `${leave.workerName} · ${LEAVE_TYPE_LABELS[leave.type]}, ${formatLeavePeriod(leave)}`;
+  return `${leave.workerName}\n${LEAVE_TYPE_LABELS[leave.type]}, ${formatLeavePeriod(leave)}`;
 }
 
 export function describeLeaveImpact({ affectedShifts, partialDay }: LeaveApplication): string {

@@ -81,7 +81,8 @@ const QUEUES = {
 export function listQueueTabs(counts: QueueCounts | undefined): Option<QueueName>[] {
   return QUEUE_NAMES.map((name) => ({
     value: name,
-    label: counts?.[name] ? `${QUEUES[name].label} ${counts[name]}` : QUEUES[name].label,
+    label: QUEUES[name].label,
+    count: counts?.[name],
   }));
 }
 

@@ -14,6 +14,7 @@ import {
   type QueueName,
   type QueueView,
 } from '../queues/queues';
+import { useScreenRefetch } from '../use-screen-refetch';
 
 const PAGE_SIZE = 20;
 
@@ -24,7 +25,7 @@ const VIEWS = [
 
 function QueueList({ queueName }: { queueName: QueueName }): ReactElement {
   const [view, setView] = useState<QueueView>('waiting');
-  const query = useQueueQuery(queueName, view, PAGE_SIZE);
+  const query = useScreenRefetch(useQueueQuery(queueName, view, PAGE_SIZE));
   const counts = useCachedQuery('getCoordinatorHome', undefined).data?.queueCounts;
   return (
     <ListScreen

@@ -10,9 +10,10 @@ import { NeedsYouNowSection } from '../components/NeedsYouNowSection';
 import { QueuesSection } from '../components/QueuesSection';
 import { findNextSetupStep, SetupGuide } from '../components/SetupGuide';
 import { TodayPanel } from '../components/TodayPanel';
+import { useScreenRefetch } from '../use-screen-refetch';
 
 export function HomeScreen(): ReactElement {
-  const query = useCachedQuery('getCoordinatorHome', undefined);
+  const query = useScreenRefetch(useCachedQuery('getCoordinatorHome', undefined));
   const home = query.data;
   if (!home)
     return <PlaceholderScreen title="Home" query={query} skeletonHeights={[124, 132, 50, 200]} />;
