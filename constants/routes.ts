@@ -10,6 +10,9 @@ export const ROUTES = {
     `/incidents/new${shiftId ? `?shiftId=${shiftId}` : ''}`,
   settings: '/settings',
   sync: '/sync',
+  editUnsentNote: (shiftId: string, itemId: string): string =>
+    `/shifts/${shiftId}/note?itemId=${itemId}`,
+  editUnsentIncident: (itemId: string): string => `/incidents/new?itemId=${itemId}`,
 
   // Support workers
   dashboard: '/',

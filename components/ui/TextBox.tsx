@@ -83,9 +83,10 @@ interface SearchBoxProps {
   label: string;
   value: string;
   onChangeText(text: string): void;
+  autoFocus?: boolean;
 }
 
-export function SearchBox({ label, value, onChangeText }: SearchBoxProps): ReactElement {
+export function SearchBox({ label, value, onChangeText, autoFocus }: SearchBoxProps): ReactElement {
   return (
     <Panel shape="pill" isFlush style={styles.search}>
       <Icon name="search" size={18} tone="muted" />
@@ -94,6 +95,7 @@ export function SearchBox({ label, value, onChangeText }: SearchBoxProps): React
         placeholder={label}
         value={value}
         onChangeText={onChangeText}
+        autoFocus={autoFocus}
         autoCorrect={false}
         returnKeyType="search"
         style={styles.searchInput}

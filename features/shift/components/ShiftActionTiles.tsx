@@ -1,10 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import type { Shift } from '@/api/generated';
-import { AppText, IconTile, PressablePanel, Row } from '@/components/ui';
+import { ActionTiles } from '@/components/records/ActionTiles';
 import { ROUTES } from '@/constants/routes';
-import { spacing } from '@/theme';
 
 const NOTE_TILE = {
   label: 'Add note',
@@ -35,26 +33,9 @@ export function ShiftActionTiles({ shift }: { shift: Shift }): ReactElement {
   const tiles = shift.clockInAt
     ? [NOTE_TILE, REPORT_TILE, TIMESHEET_TILE, INCIDENT_TILE]
     : [NOTE_TILE, INCIDENT_TILE];
-  return (
-    <Row align="stretch">
-      {tiles.map(({ label, icon, tone, getHref }) => (
-        <PressablePanel
-          key={label}
-          label={label}
-          onPress={() => router.push(getHref(shift.id))}
-          fill
-          style={styles.tile}
-        >
-          <IconTile name={icon} tone={tone} />
-          <AppText variant="badge" numberOfLines={1} adjustsFontSizeToFit>
-            {label}
-          </AppText>
-        </PressablePanel>
-      ))}
-    </Row>
-  );
+  const actions = TILES.map(({ getHref, ...tile }) => ({
+    ...tile,
+    onPress: () => router.push(getHref(shiftId)),
+  }));
+  return <ActionTiles actions={actions} />;
 }
-
-const styles = StyleSheet.create({
-  tile: { alignItems: 'center', gap: 6, paddingHorizontal: 0, paddingVertical: spacing.md },
-});

@@ -100,7 +100,10 @@ export function getLocalBoundaries({
   return { start, end, sleepoverStart, sleepoverEnd };
 }
 
-function validateLocalTime(local: LocalDateTime | undefined, timeZone: string): string | undefined {
+export function validateLocalTime(
+  local: LocalDateTime | undefined,
+  timeZone: string,
+): string | undefined {
   if (!local || existsInTimeZone(local, timeZone)) return undefined;
   return `There's no ${formatLocalTime(local.time)} on ${formatLocalDate(local.date)}, because daylight saving starts. Choose another time.`;
 }

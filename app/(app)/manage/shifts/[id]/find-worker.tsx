@@ -1,0 +1,1 @@
+export { FindWorkerScreen as default } from '@/features/rostering';

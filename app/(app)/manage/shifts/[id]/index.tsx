@@ -1,0 +1,1 @@
+export { ManageShiftScreen as default } from '@/features/rostering';

@@ -1,0 +1,65 @@
+import type { ClockKind } from '@domain/enums';
+import { validateManualClockEvent } from '@domain/manual-clock-event';
+import { validateLocalTime } from '@domain/shift';
+import { toInstant, toLocalDateTime } from '@domain/time-zone';
+import type { ReactElement } from 'react';
+import { useRecordManualClockEventMutation, type Shift } from '@/api/generated';
+import { DateField, FormFailureBanner, TextField, TimeField } from '@/components/forms';
+import { AppText, Button, Row, Sheet } from '@/components/ui';
+import { useTimeZone } from '@/lib/hooks/use-app';
+import { useAppForm } from '@/lib/hooks/use-app-form';
+import { getNow } from '@/lib/hooks/use-now';
+import { useToast } from '@/lib/hooks/use-toast';
+
+const REASON_SUGGESTIONS = ['Phone was flat', 'Worker forgot'];
+
+interface ManualClockSheetProps {
+  shift: Shift;
+  kind: ClockKind;
+  onClose(): void;
+}
+
+export function ManualClockSheet({ shift, kind, onClose }: ManualClockSheetProps): ReactElement {
+  const timeZone = useTimeZone();
+  const showToast = useToast();
+  const [recordManualClockEvent] = useRecordManualClockEventMutation();
+  const form = useAppForm({
+    draftKey: `manual-clock:${shift.id}:${kind}`,
+    defaultValues: {
+      ...toLocalDateTime(kind === 'in' ? shift.start : shift.end, timeZone),
+      reason: '',
+    },
+    validate({ reason, ...local }) {
+      const event = { kind, reason, deviceAt: toInstant(local, timeZone) };
+      const errors = validateManualClockEvent(event, shift, getNow());
+      return { time: validateLocalTime(local, timeZone) ?? errors.deviceAt, reason: errors.reason };
+    },
+    async onSubmit({ reason, ...local }, clientTempId) {
+      const manualClockInput = { kind, reason, deviceAt: toInstant(local, timeZone), clientTempId };
+      await recordManualClockEvent({ id: shift.id, manualClockInput }).unwrap();
+      showToast(`Clock-${kind} recorded`);
+      onClose();
+    },
+  });
+
+  return (
+    <Sheet title={`Record a clock-${kind}`} subtitle={`For ${shift.workerName}`} onClose={onClose}>
+      <Row gap="md" align="flex-start">
+        <DateField control={form.control} name="date" label="Date" fill />
+        <TimeField control={form.control} name="time" label="Time" fill />
+      </Row>
+      <TextField
+        control={form.control}
+        name="reason"
+        label="Why is it missing?"
+        suggestions={REASON_SUGGESTIONS}
+        multiline
+      />
+      <AppText variant="caption" tone="muted">
+        {"It's recorded under your name and can't be changed afterwards."}
+      </AppText>
+      <FormFailureBanner form={form} />
+      <Button label={`Save clock-${kind}`} isBusy={form.isSubmitting} onPress={form.submit} />
+    </Sheet>
+  );
+}
