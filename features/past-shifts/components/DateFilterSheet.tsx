@@ -22,7 +22,7 @@ export function DateFilterSheet({ range, onApply, onClose }: DateFilterSheetProp
     onClose();
   }
 
-  const form = useAppForm({
+  const form = useAppForm<Required<LocalDateRange>>({
     defaultValues: { from: range.from ?? '', to: range.to ?? '' },
     validate: validateLocalDateRange,
     onSubmit: async ({ from, to }) => applyRange({ from: from || undefined, to: to || undefined }),

@@ -33,9 +33,9 @@ export function ShiftActionTiles({ shift }: { shift: Shift }): ReactElement {
   const tiles = shift.clockInAt
     ? [NOTE_TILE, REPORT_TILE, TIMESHEET_TILE, INCIDENT_TILE]
     : [NOTE_TILE, INCIDENT_TILE];
-  const actions = TILES.map(({ getHref, ...tile }) => ({
+  const actions = tiles.map(({ getHref, ...tile }) => ({
     ...tile,
-    onPress: () => router.push(getHref(shiftId)),
+    onPress: () => router.push(getHref(shift.id)),
   }));
   return <ActionTiles actions={actions} />;
 }
