@@ -1,7 +1,11 @@
+import { normalizeSearchText } from '@domain/text';
 import { useState, type ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
+import type { Client } from '@/api/generated';
 import { QueryPlaceholder } from '@/components/layout';
 import { Avatar, Button, EmptyState, ListRow, RowGroup, SearchBox, Sheet } from '@/components/ui';
+import { useAppSelector } from '@/lib/hooks/use-app';
+import { useCachedResponses } from '@/lib/hooks/use-cached-responses';
 import { usePagedQuery, type ListQuery } from '@/lib/hooks/use-paged-query';
 import { useSearchText } from '@/lib/hooks/use-search-text';
 import { FieldFrame, type FieldProps } from './FieldFrame';
@@ -66,13 +70,29 @@ function PersonList({
   );
 }
 
+/** The matching clients of a worker's offline snapshot; undefined when there is no snapshot. */
+function useSnapshotClients(search = ''): Client[] | undefined {
+  const clientIds = useAppSelector((state) => state.readCache.clientIds);
+  const clients = useCachedResponses('getClient').filter(({ id }) => clientIds.includes(id));
+  if (clients.length === 0) return undefined;
+  return clients
+    .filter(({ preferredName }) =>
+      normalizeSearchText(preferredName).includes(normalizeSearchText(search)),
+    )
+    .sort((a, b) => a.preferredName.localeCompare(b.preferredName));
+}
+
 function ClientResults(resultsProps: ResultsProps): ReactElement {
   const query = usePagedQuery('listClients', {
     search: resultsProps.search,
     active: 'true',
     limit: PAGE_SIZE,
   });
-  const items = query.items?.map(({ id, preferredName, suburb }) => ({
+  const snapshotClients = useSnapshotClients(resultsProps.search);
+  const clients = query.failure
+    ? (snapshotClients ?? query.items)
+    : (query.items ?? snapshotClients);
+  const items = clients?.map(({ id, preferredName, suburb }) => ({
     id,
     name: preferredName,
     detail: suburb,
@@ -132,13 +152,14 @@ export function PersonPickerSheet({
 }
 
 type PersonFieldProps<Values extends FieldValues> = FieldProps<Values, Person | null> &
-  Pick<PersonPickerSheetProps, 'kind' | 'noneLabel'>;
+  Pick<PersonPickerSheetProps, 'kind' | 'noneLabel'> & { onSelect?(person: Person | null): void };
 
 export function PersonField<Values extends FieldValues>({
   control,
   name,
   kind,
   noneLabel,
+  onSelect,
   ...frameProps
 }: PersonFieldProps<Values>): ReactElement {
   const {
@@ -160,7 +181,10 @@ export function PersonField<Values extends FieldValues>({
         <PersonPickerSheet
           kind={kind}
           noneLabel={noneLabel}
-          onSelect={onChange}
+          onSelect={(person) => {
+            onChange(person);
+            onSelect?.(person);
+          }}
           onClose={() => setIsOpen(false)}
         />
       )}

@@ -20,6 +20,8 @@ interface AppFormOptions<Values> {
   draftKey?: string;
   /** Read once, at mount. Values must survive JSON. */
   defaultValues: Values;
+  /** Stored with a draft even when unchanged, for defaults that depend on the current time. */
+  pinnedFields?: (keyof Values & string)[];
   /** The early check, from `@domain`. The server's field errors appear in the same way. */
   validate?(values: Values): FieldErrors;
   /** A rejection keeps the input. `clientTempId` repeats only for a retry of the same values. */
@@ -69,6 +71,7 @@ export function useAppForm<Values extends FieldValues>({
 }: AppFormOptions<Values>): AppForm<Values> {
   const { store } = useAppRuntime();
   const [defaultValues] = useState(options.defaultValues);
+  const [pinnedFields] = useState(options.pinnedFields);
   const [restoredDraft, setRestoredDraft] = useState(() =>
     draftKey ? store.getState().drafts.valuesByKey[draftKey] : undefined,
   );
@@ -89,14 +92,17 @@ export function useAppForm<Values extends FieldValues>({
         // Only an edit names a field; a submission or a reset does not.
         if (!name) return;
         const changedValues = pickChangedValues(values, defaultValues);
+        const pinnedValues = Object.fromEntries(
+          (pinnedFields ?? []).map((field) => [field, values[field]]),
+        );
         store.dispatch(
           Object.keys(changedValues).length > 0
-            ? draftChanged({ key: draftKey, values: changedValues })
+            ? draftChanged({ key: draftKey, values: { ...pinnedValues, ...changedValues } })
             : draftDiscarded(draftKey),
         );
       },
     });
-  }, [form, store, draftKey, defaultValues]);
+  }, [form, store, draftKey, defaultValues, pinnedFields]);
 
   function clearStoredDraft(): void {
     if (draftKey) store.dispatch(draftDiscarded(draftKey));

@@ -84,9 +84,10 @@ export function completeItem(
     sentItems:
       sentItem.type === 'photo'
         ? queue.sentItems
-        : [...queue.sentItems, { item: sentItem, updatedAt: record.updatedAt ?? null }].slice(
-            -MAX_SENT_ITEMS,
-          ),
+        : [
+            ...queue.sentItems,
+            { item: sentItem, recordId: record.id, updatedAt: record.updatedAt ?? null },
+          ].slice(-MAX_SENT_ITEMS),
   };
 }
 

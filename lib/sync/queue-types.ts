@@ -7,7 +7,13 @@ export type RecordWrite =
   | { type: 'clock'; shiftId: string; body: WithoutTempId<ClockInput> }
   | { type: 'note'; shiftId: string; body: WithoutTempId<NoteInput> }
   | { type: 'report'; shiftId: string; body: WithoutTempId<ReportInput> }
-  | { type: 'incident'; shiftId: string | null; body: WithoutTempId<IncidentInput> };
+  | {
+      type: 'incident';
+      shiftId: string | null;
+      /** Shown until the server has the incident; never sent. */
+      clientName?: string;
+      body: WithoutTempId<IncidentInput>;
+    };
 
 interface PhotoWrite {
   type: 'photo';
@@ -35,6 +41,8 @@ export type QueueItemOfType<Type extends QueueItem['type']> = Extract<QueueItem,
 
 export interface SentItem {
   item: QueueItem;
+  /** The server's id of the record. */
+  recordId?: string;
   /** The server's `updatedAt` of a report. */
   updatedAt: string | null;
 }
@@ -59,6 +67,6 @@ export interface EnqueueRequest {
   subject: string;
   /** Files from `PhotoFiles.savePhoto`, for a note or an incident. */
   photoFileNames?: string[];
-  /** The failed item that this write corrects. The write takes its position and replaces its photos. */
+  /** The unsent item that this write supersedes. The write takes its position and replaces its photos. */
   replacedItemId?: string;
 }

@@ -1,0 +1,3 @@
+export { IncidentDetailScreen } from './screens/IncidentDetailScreen';
+export { IncidentsScreen } from './screens/IncidentsScreen';
+export { NewIncidentScreen } from './screens/NewIncidentScreen';
