@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useColors } from '@/theme';
 import { AppText } from './AppText';
+import { Icon } from './Icon';
 
 const DIAMETERS = { small: 36, medium: 44, large: 52, profile: 80 };
 
@@ -40,14 +41,18 @@ export function Avatar({ name, size = 'medium', source, isOnAccent }: AvatarProp
         { width: diameter, height: diameter, borderRadius: diameter / 2, backgroundColor },
       ]}
     >
-      <AppText
-        variant="headline"
-        tone="onAccent"
-        maxFontSizeMultiplier={1}
-        style={{ fontSize: diameter * 0.36, lineHeight: diameter * 0.5 }}
-      >
-        {initials}
-      </AppText>
+      {initials ? (
+        <AppText
+          variant="headline"
+          tone="onAccent"
+          maxFontSizeMultiplier={1}
+          style={{ fontSize: diameter * 0.36, lineHeight: diameter * 0.5 }}
+        >
+          {initials}
+        </AppText>
+      ) : (
+        <Icon name="person" size={diameter * 0.45} tone="onAccent" />
+      )}
       {source && (
         <Image alt="" source={source} cachePolicy="memory" style={StyleSheet.absoluteFill} />
       )}

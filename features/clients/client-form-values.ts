@@ -11,8 +11,8 @@ export interface ClientFormValues extends Required<
 > {
   /** "latitude, longitude" as pasted, or blank. */
   coordinates: string;
-  /** A stored photo that replaces the client's once it is uploaded. */
-  photoFileName: string | null;
+  /** At most one. `watchDraftPhotos` deletes the file when it leaves the form's draft. */
+  photoFileNames: string[];
 }
 
 /** Without `client`, returns the values of an empty form. */
@@ -30,7 +30,7 @@ export function toClientFormValues(client?: Client): ClientFormValues {
     goals: client?.goals ?? '',
     legalName: client?.legalName ?? '',
     ndisNumber: client?.ndisNumber ?? '',
-    photoFileName: null,
+    photoFileNames: [],
   };
 }
 
@@ -49,7 +49,7 @@ function toCoordinateFields(text: string): Pick<Client, 'lat' | 'lng'> {
 }
 
 export function toClientInput(values: ClientFormValues): ClientInput {
-  const { coordinates, photoFileName, ...fields } = values;
+  const { coordinates, photoFileNames, ...fields } = values;
   return { ...fields, ...toCoordinateFields(coordinates) };
 }
 
@@ -58,6 +58,6 @@ export function toClientChanges(
   values: ClientFormValues,
   initialValues: ClientFormValues,
 ): ClientChanges {
-  const { coordinates, photoFileName, ...fields } = pickChangedValues(values, initialValues);
+  const { coordinates, photoFileNames, ...fields } = pickChangedValues(values, initialValues);
   return coordinates === undefined ? fields : { ...fields, ...toCoordinateFields(coordinates) };
 }

@@ -15,7 +15,7 @@ export interface SenderDependencies {
 
 const RECORD_PATHS = { note: '/notes', report: '/reports', incident: '/incidents' };
 
-const MISSING_PHOTO_FAILURE: RequestFailure = {
+export const MISSING_PHOTO_FAILURE: RequestFailure = {
   kind: 'refused',
   message: 'This photo is no longer on your phone.',
 };

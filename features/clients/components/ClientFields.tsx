@@ -34,14 +34,14 @@ export function ClientFields({ form }: { form: AppForm<ClientFormValues> }): Rea
         control={control}
         name="address"
         label="Address"
-        placeholder="Number and street"
+        placeholder="Number, street and suburb"
         autoCapitalize="words"
       />
       <TextField
         control={control}
         name="suburb"
         label="Suburb"
-        hint="On an open shift, this is all that an unassigned worker sees."
+        hint="Unassigned workers see only this on an open shift."
         autoCapitalize="words"
       />
       <CoordinatesField form={form} />

@@ -7,9 +7,12 @@ import { useToday } from '@/lib/hooks/use-now';
 import { useToast } from '@/lib/hooks/use-toast';
 import { toClientFormValues, toClientInput, validateClientForm } from '../client-form-values';
 import { ClientFields } from '../components/ClientFields';
+import { ClientPhotoField } from '../components/ClientPhotoField';
+import { useClientPhotoUpload } from '../use-client-photo-upload';
 
 export function NewClientScreen(): ReactElement {
   const [createClient] = useCreateClientMutation();
+  const uploadClientPhoto = useClientPhotoUpload();
   const showToast = useToast();
   const today = useToday();
   const form = useAppForm({
@@ -20,13 +23,23 @@ export function NewClientScreen(): ReactElement {
       const client = await createClient({
         clientInput: { ...toClientInput(values), clientTempId },
       }).unwrap();
-      showToast(`${client.preferredName} added`);
+      // The client now exists, so a failed upload must not leave a form that could create a second.
+      try {
+        await uploadClientPhoto(client.id, values.photoFileNames[0], clientTempId);
+        showToast(`${client.preferredName} added`);
+      } catch {
+        showToast(
+          `${client.preferredName} was added without the photo. Add it from Edit.`,
+          'error',
+        );
+      }
       goBack();
     },
   });
 
   return (
     <FormScreen title="New client" form={form} submitLabel="Save client">
+      <ClientPhotoField control={form.control} photoUrl={null} />
       <ClientFields form={form} />
     </FormScreen>
   );

@@ -1,0 +1,1 @@
+export { ClientProfileScreen as default } from '@/features/clients';

@@ -1,0 +1,1 @@
+export { ClientTimelineScreen as default } from '@/features/clients';
