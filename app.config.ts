@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withEntitlementsPlist } from 'expo/config-plugins';
 
 const IDENTIFIER = 'com.alongside.roster';
 const BACKGROUND_COLOR = '#050508';
@@ -29,7 +30,10 @@ const config: ExpoConfig = {
       monochromeImage: './assets/adaptive-icon.png',
       backgroundColor: '#5865F2',
     },
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     blockedPermissions: [
+      'android.permission.READ_MEDIA_IMAGES',
+      'com.google.android.c2dm.permission.RECEIVE',
       'android.permission.RECORD_AUDIO',
       'android.permission.SYSTEM_ALERT_WINDOW',
     ],
@@ -41,6 +45,7 @@ const config: ExpoConfig = {
       'expo-splash-screen',
       { image: './assets/logo.png', imageWidth: 112, backgroundColor: BACKGROUND_COLOR },
     ],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: '#5865F2' }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     [
       'expo-location',
@@ -75,4 +80,8 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+// Reminders are local, so the push entitlement that expo-notifications adds is removed.
+export default withEntitlementsPlist(config, (modConfig) => {
+  delete modConfig.modResults['aps-environment'];
+  return modConfig;
+});

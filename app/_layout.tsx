@@ -5,7 +5,10 @@ import { StatusBar } from 'expo-status-bar';
 import { useMemo, type ReactElement } from 'react';
 import { ToastHost } from '@/components/providers/ToastHost';
 import { useAppSelector } from '@/lib/hooks/use-app';
+import { useShiftReminders } from '@/lib/reminders/use-shift-reminders';
 import { useActiveColorScheme, useColors } from '@/theme';
+
+export { CrashScreen as ErrorBoundary } from '@/features/errors';
 
 export default function RootLayout(): ReactElement {
   const isSignedIn = useAppSelector((state) => state.session.user !== null);
@@ -15,6 +18,7 @@ export default function RootLayout(): ReactElement {
     const baseTheme = isDark ? DarkTheme : DefaultTheme;
     return { ...baseTheme, colors: { ...baseTheme.colors, background } };
   }, [isDark, background]);
+  useShiftReminders();
 
   return (
     <ThemeProvider value={navigationTheme}>

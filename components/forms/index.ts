@@ -3,6 +3,7 @@ export { ConfirmSheet } from './ConfirmSheet';
 export { DateField, TimeField } from './DateTimeFields';
 export { DateTimePrompt } from './DateTimePrompt';
 export { FailedItemBanner } from './FailedItemBanner';
+export { ExportRangeFields, type RangePreset } from './ExportRangeFields';
 export { FieldError, FieldFrame, type FieldProps } from './FieldFrame';
 export { FormFailureBanner } from './FormFailureBanner';
 export { FormScreen } from './FormScreen';

@@ -9,6 +9,7 @@ import { ICON_FONT_ASSET } from '@/components/ui';
 import type { DeviceServices } from '@/lib/device/device-services';
 import { AppRuntimeContext, createAppRuntime } from '@/lib/session/app-runtime';
 import { COLORS, FONT_ASSETS } from '@/theme';
+import { AppSwitcherCover } from './AppSwitcherCover';
 import { UserSettingsProvider } from './UserSettingsProvider';
 
 export interface RootAppProps {
@@ -38,6 +39,7 @@ export function RootApp({ services, routeContext, apiBaseUrl }: RootAppProps): R
           <KeyboardProvider>
             <UserSettingsProvider>
               {isReady && <ExpoRoot context={routeContext} />}
+              <AppSwitcherCover />
             </UserSettingsProvider>
           </KeyboardProvider>
         </StoreProvider>

@@ -49,15 +49,13 @@ const context = {
 };
 if (process.env.DEMO_DATA !== 'off') await seedDatabase(context);
 
-const app = express()
-  .use(allowAnyOrigin)
-  .use('/dev', createDevRouter(context, smtpReceiver))
-  .use(createApp(context));
+const devRouter = createDevRouter(context, smtpReceiver);
+const app = express().use(allowAnyOrigin).use('/dev', devRouter).use(createApp(context));
 const httpServer = createServer(app).listen(config.port, config.host);
 await once(httpServer, 'listening');
 const { port } = httpServer.address() as AddressInfo;
 config.publicUrl = `http://127.0.0.1:${port}`;
-const stopOidcProvider = await startDemoOidcProvider(context);
+const stopOidcProvider = await startDemoOidcProvider(context, devRouter);
 const stopJobs = startJobs(context);
 console.log(`API listening on http://${config.host}:${port}`);
 

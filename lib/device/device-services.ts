@@ -1,6 +1,8 @@
 import type { Coordinates } from '@domain/distance';
+import type { Instant } from '@domain/instant';
 import type { AxiosAdapter } from 'axios';
 import type { ComponentType, Ref } from 'react';
+import type { DownloadedFile } from '@/api/http/http-client';
 
 export interface TokenStorage {
   readToken(): Promise<string | null>;
@@ -82,6 +84,55 @@ export interface PhotoCapture {
   pickLibraryPhotos(maxCount: number): Promise<string[]>;
 }
 
+export interface Reminder {
+  shiftId: string;
+  at: Instant;
+  title: string;
+  body: string;
+}
+
+/** `undetermined` means that the phone will still show its prompt. */
+export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
+
+/** Local notifications only; the app has no push service. */
+export interface NotificationService {
+  getPermission(): Promise<NotificationPermission>;
+  requestPermission(): Promise<NotificationPermission>;
+  /** Cancels every scheduled reminder, then schedules these if permission is granted. */
+  replaceReminders(reminders: Reminder[]): Promise<void>;
+  /** Also reports the press that launched the app. Returns the unsubscribe function. */
+  subscribeToReminderPress(listener: (shiftId: string) => void): () => void;
+}
+
+export interface SsoBrowser {
+  redirectUri: string;
+  createPkcePair(): Promise<{ codeVerifier: string; codeChallenge: string }>;
+  /** Resolves to the redirect's URL, or to null when the user closes the browser. */
+  openAuthSession(authorizationUrl: string): Promise<string | null>;
+}
+
+export interface PickedDocument {
+  name: string;
+  sizeBytes: number;
+  uploadPart: Blob;
+  /** Deletes the app's temporary copy, never the user's file. */
+  deleteCopy(): void;
+}
+
+export interface DocumentService {
+  /** Resolves to null when the user cancels. */
+  pickSpreadsheet(): Promise<PickedDocument | null>;
+  /** Opens the share sheet with a temporary file, which is deleted afterwards. */
+  shareFile(file: DownloadedFile): Promise<void>;
+  /** Deletes every picked or shared file that is still in the cache. */
+  deleteCachedFiles(): Promise<void>;
+}
+
+export interface AppSwitcherService {
+  /** Calls `onCoverChange` where the app must draw its own cover. Returns the stop function. */
+  protectSnapshots(onCoverChange: (isCovered: boolean) => void): () => void;
+}
+
 export interface SystemService {
   hideSplashScreen(): void;
   openSettings(): void;
@@ -100,5 +151,9 @@ export interface DeviceServices {
   MapPin: ComponentType<MapPinProps> | null;
   photoCapture: PhotoCapture;
   photoFiles: PhotoFiles;
+  notifications: NotificationService;
+  ssoBrowser: SsoBrowser;
+  documents: DocumentService;
+  appSwitcher: AppSwitcherService;
   system: SystemService;
 }

@@ -19,6 +19,8 @@ export class SessionManager {
   /** Starts from the stored session, with no network request. */
   async restoreSession(): Promise<void> {
     const { store, services } = this.dependencies;
+    // A kill during an import or a share leaves that file in the cache.
+    services.documents.deleteCachedFiles().catch(console.error);
     const storedPreferences = openStoredPreferences(services.keyValueStorage);
     const [preferences, stored, token] = await Promise.all([
       storedPreferences.load(),
@@ -88,7 +90,11 @@ export class SessionManager {
     const { store, httpClient, services } = this.dependencies;
     if (!httpClient.hasToken()) return;
     httpClient.setToken(null);
-    await Promise.allSettled([services.tokenStorage.deleteToken(), this.userData?.close()]);
+    await Promise.allSettled([
+      services.tokenStorage.deleteToken(),
+      services.documents.deleteCachedFiles(),
+      this.userData?.close(),
+    ]);
     store.dispatch(sessionEnded(reason));
     store.dispatch(api.util.resetApiState());
   }

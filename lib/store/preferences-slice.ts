@@ -3,9 +3,16 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 /** Settings of this phone, which outlive a session. */
 export interface Preferences {
   theme: 'dark' | 'light' | 'system';
+  /** How long before each shift the phone reminds its worker; null for no reminder. */
+  shiftReminderMinutes: number | null;
+  isClockOutReminderOn: boolean;
 }
 
-const initialState: Preferences = { theme: 'dark' };
+const initialState: Preferences = {
+  theme: 'dark',
+  shiftReminderMinutes: null,
+  isClockOutReminderOn: false,
+};
 
 export const preferencesSlice = createSlice({
   name: 'preferences',

@@ -10,6 +10,11 @@ interface SessionState {
 
 const initialState: SessionState = { isRestored: false, user: null, isExpired: false };
 
+const isUserResponse = isAnyOf(
+  api.endpoints.getCurrentUser.matchFulfilled,
+  api.endpoints.updateCurrentUser.matchFulfilled,
+);
+
 export const sessionSlice = createSlice({
   name: 'session',
   initialState,
@@ -26,10 +31,13 @@ export const sessionSlice = createSlice({
     }),
   },
   extraReducers: (builder) => {
-    builder.addMatcher(isAnyOf(api.endpoints.getCurrentUser.matchFulfilled), (state, action) => {
+    builder.addMatcher(isUserResponse, (state, action) => {
       // An unchanged user keeps its identity, since every screen reads it.
       if (state.user && JSON.stringify(state.user) !== JSON.stringify(action.payload))
         state.user = action.payload;
+    });
+    builder.addMatcher(api.endpoints.updateOrganization.matchFulfilled, (state, action) => {
+      if (state.user) state.user.organization = action.payload;
     });
   },
 });

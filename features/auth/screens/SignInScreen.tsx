@@ -4,15 +4,19 @@ import { useAppSelector } from '@/lib/hooks/use-app';
 import { CodeStep } from '../components/CodeStep';
 import { EmailStep } from '../components/EmailStep';
 import { SignInFrame } from '../components/SignInFrame';
+import { SsoLinkStep } from '../components/SsoLinkStep';
+import type { SsoLinkChallenge } from '../use-sso-sign-in';
+
+type SignInStep =
+  | { name: 'email' | 'code'; email: string }
+  | { name: 'ssoLink'; email: string; challenge: SsoLinkChallenge };
 
 export function SignInScreen(): ReactElement {
   const isExpired = useAppSelector((state) => state.session.isExpired);
-  const [email, setEmail] = useState('');
-  const [step, setStep] = useState<'email' | 'code'>('email');
+  const [step, setStep] = useState<SignInStep>({ name: 'email', email: '' });
 
-  function showCodeStep(submittedEmail: string): void {
-    setEmail(submittedEmail);
-    setStep('code');
+  function showEmailStep(): void {
+    setStep({ name: 'email', email: step.email });
   }
 
   return (
@@ -25,10 +29,18 @@ export function SignInScreen(): ReactElement {
           message="Anything you hadn't sent is still on this phone."
         />
       )}
-      {step === 'email' ? (
-        <EmailStep initialEmail={email} onCodeSent={showCodeStep} />
-      ) : (
-        <CodeStep email={email} onChangeEmail={() => setStep('email')} />
+      {step.name === 'email' && (
+        <EmailStep
+          initialEmail={step.email}
+          onCodeSent={(email) => setStep({ name: 'code', email })}
+          onSsoChallenge={(challenge) =>
+            setStep({ name: 'ssoLink', email: challenge.email, challenge })
+          }
+        />
+      )}
+      {step.name === 'code' && <CodeStep email={step.email} onChangeEmail={showEmailStep} />}
+      {step.name === 'ssoLink' && (
+        <SsoLinkStep challenge={step.challenge} onRestart={showEmailStep} />
       )}
     </SignInFrame>
   );

@@ -1,0 +1,1 @@
+export { ClientRecordScreen as default } from '@/features/records';

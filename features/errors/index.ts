@@ -1,0 +1,2 @@
+export { CrashScreen } from './screens/CrashScreen';
+export { NotFoundScreen } from './screens/NotFoundScreen';

@@ -1,0 +1,27 @@
+import { formatCount } from '@domain/text';
+import type { PayrollBlocker, PayrollBlockerCounts, PayrollTotals } from '@/api/generated';
+import { formatHours } from '@/lib/format/dates';
+
+export const BLOCKER_LABELS: Record<PayrollBlocker['reason'], string> = {
+  no_timesheet: 'No timesheet',
+  not_submitted: 'Not submitted',
+  not_approved: 'Not approved',
+};
+
+export function formatAmount(amount: number): string {
+  return Number(amount.toFixed(2)).toLocaleString('en-AU');
+}
+
+/** "7.5 h · 12 km" */
+export function formatHoursAndKm({ hours, km }: Pick<PayrollTotals, 'hours' | 'km'>): string {
+  return `${formatHours(hours)} · ${formatAmount(km)} km`;
+}
+
+/** "2 timesheets · 7.5 h · 12 km" */
+export function formatTotals(totals: PayrollTotals): string {
+  return `${formatCount(totals.timesheetCount, 'timesheet')} · ${formatHoursAndKm(totals)}`;
+}
+
+export function countBlockers(counts: PayrollBlockerCounts): number {
+  return counts.no_timesheet + counts.not_submitted + counts.not_approved;
+}

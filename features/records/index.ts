@@ -1,0 +1,3 @@
+export { ClientRecordScreen } from './screens/ClientRecordScreen';
+export { ImportScreen } from './screens/ImportScreen';
+export { RecordsScreen } from './screens/RecordsScreen';

@@ -1,0 +1,86 @@
+import { validateLocalDateRange } from '@domain/local-date-range';
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { ExportRangeFields, FormScreen } from '@/components/forms';
+import { PlaceholderScreen } from '@/components/layout';
+import { AppText, Avatar, Banner, CheckRow, ListRow, RowGroup, Section } from '@/components/ui';
+import { useAppForm } from '@/lib/hooks/use-app-form';
+import { useCachedQuery } from '@/lib/hooks/use-cached-query';
+import { useToday } from '@/lib/hooks/use-now';
+import { useShareDownload } from '@/lib/hooks/use-share-download';
+import { getRecentMonths, listAuditPresets } from '../audit-ranges';
+
+const TITLE = 'Client record';
+
+export function ClientRecordScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useCachedQuery('getClient', { id });
+  const today = useToday();
+  const shareDownload = useShareDownload();
+  const [exportKind, setExportKind] = useState<'record' | 'supports'>('record');
+  const form = useAppForm({
+    defaultValues: getRecentMonths(today, 3),
+    validate: validateLocalDateRange,
+    onSubmit: (range) =>
+      shareDownload({
+        url: `/exports/clients/${encodeURIComponent(id)}/${exportKind}`,
+        params: range,
+      }),
+  });
+  const client = query.data;
+  if (!client)
+    return <PlaceholderScreen title={TITLE} query={query} skeletonHeights={[70, 160, 150]} />;
+
+  const missingFields = [
+    !client.legalName && 'legal name',
+    !client.ndisNumber && 'NDIS number',
+  ].filter(Boolean);
+  return (
+    <FormScreen
+      title={TITLE}
+      form={form}
+      submitIcon="share-outline"
+      submitLabel={exportKind === 'record' ? 'Export PDF' : 'Export CSV'}
+    >
+      <RowGroup>
+        <ListRow
+          leading={<Avatar name={client.preferredName} />}
+          title={client.preferredName}
+          subtitle={[client.legalName, client.ndisNumber && `NDIS ${client.ndisNumber}`]
+            .filter(Boolean)
+            .join(' · ')}
+        />
+      </RowGroup>
+      {missingFields.length > 0 && (
+        <Banner
+          tone="info"
+          icon="information-circle-outline"
+          title={`No ${missingFields.join(' or ')} yet`}
+          message="An auditor will expect both. You can edit them in the client's profile."
+        />
+      )}
+      <Section title="Dates">
+        <ExportRangeFields form={form} presets={listAuditPresets(today)} />
+      </Section>
+      <Section title="What to export">
+        <RowGroup>
+          <CheckRow
+            label="Full record"
+            description="A PDF of supports, reports, notes and incidents"
+            value={exportKind === 'record'}
+            onChange={() => setExportKind('record')}
+          />
+          <CheckRow
+            label="Supports delivered"
+            description="A CSV with each shift and its hours"
+            value={exportKind === 'supports'}
+            onChange={() => setExportKind('supports')}
+          />
+        </RowGroup>
+        <AppText variant="caption" tone="muted">
+          This holds health information. The export is logged with your name.
+        </AppText>
+      </Section>
+    </FormScreen>
+  );
+}

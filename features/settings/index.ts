@@ -1,0 +1,2 @@
+export { OrganizationScreen } from './screens/OrganizationScreen';
+export { SettingsScreen } from './screens/SettingsScreen';

@@ -1,0 +1,21 @@
+import * as ScreenCapture from 'expo-screen-capture';
+import { AppState, Platform } from 'react-native';
+import type { AppSwitcherService } from '../device-services';
+
+const FULL_BLUR_INTENSITY = 1;
+
+export const nativeAppSwitcher: AppSwitcherService = {
+  protectSnapshots(onCoverChange) {
+    if (Platform.OS === 'android') {
+      // Android takes its snapshot before JavaScript can draw, so the window sets FLAG_SECURE.
+      ScreenCapture.preventScreenCaptureAsync().catch(console.error);
+      return () => void ScreenCapture.allowScreenCaptureAsync().catch(console.error);
+    }
+    // The native blur applies at once, and hides the screen until the cover is drawn.
+    ScreenCapture.enableAppSwitcherProtectionAsync(FULL_BLUR_INTENSITY).catch(console.error);
+    const subscription = AppState.addEventListener('change', (appState) =>
+      onCoverChange(appState !== 'active'),
+    );
+    return () => subscription.remove();
+  },
+};
