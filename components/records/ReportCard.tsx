@@ -3,13 +3,14 @@ import { MOOD_LABELS } from '@domain/report';
 import { formatTimeRange } from '@domain/time-format';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import type { Report, WakeUp } from '@/api/generated';
+import type { WakeUp } from '@/api/generated';
 import { CheckRow, DetailRow, RowGroup, type IconName } from '@/components/ui';
 import { formatMinutes } from '@/lib/format/dates';
 import { useTimeZone } from '@/lib/hooks/use-app';
+import type { ReportContent } from '@/lib/sync/overlay';
 
 interface ReportCardProps {
-  report: Omit<Report, 'id' | 'shiftId' | 'authorId' | 'status' | 'updatedAt' | 'submittedAt'>;
+  report: ReportContent;
   /** The shift's tasks. Without them, only the completed tasks are listed. */
   tasks?: string[];
 }
@@ -19,20 +20,20 @@ export function formatWakeUpTimes(wakeUp: WakeUp, timeZone: string): string {
   return `${formatTimeRange(wakeUp.start, wakeUp.end, timeZone)} · ${formatMinutes(calculateDurationMinutes(wakeUp))}`;
 }
 
-function describeMedication({
-  medicationGiven,
-  medicationDetail,
-}: ReportCardProps['report']): string {
+function describeMedication({ medicationGiven, medicationDetail }: ReportContent): string {
   if (medicationGiven === null) return '';
   return medicationGiven ? medicationDetail || 'Given' : 'None given';
 }
 
-/** A shift report, read-only. Unanswered questions are left out. */
-export function ReportCard({ report, tasks = [] }: ReportCardProps): ReactElement {
-  const timeZone = useTimeZone();
-  // A completed task stays on the record even if it has since been removed from the shift.
-  const listedTasks = [...new Set([...tasks, ...report.tasksDone])];
-  const answers: { label: string; icon: IconName; text: string }[] = [
+interface ReportAnswer {
+  label: string;
+  icon: IconName;
+  text: string;
+}
+
+/** The written parts of a report. Unanswered questions are left out. */
+export function listReportAnswers(report: ReportContent, timeZone: string): ReportAnswer[] {
+  const answers: ReportAnswer[] = [
     { label: 'Summary', icon: 'document-text-outline', text: report.summary },
     {
       label: 'Mood',
@@ -50,11 +51,19 @@ export function ReportCard({ report, tasks = [] }: ReportCardProps): ReactElemen
     },
     { label: 'For the next worker', icon: 'swap-horizontal-outline', text: report.handover },
   ];
-  const givenAnswers = answers.filter(({ text }) => text);
+  return answers.filter(({ text }) => text);
+}
+
+/** A shift report, read-only. */
+export function ReportCard({ report, tasks = [] }: ReportCardProps): ReactElement {
+  const timeZone = useTimeZone();
+  // A completed task stays on the record even if it has since been removed from the shift.
+  const listedTasks = [...new Set([...tasks, ...report.tasksDone])];
+  const answers = listReportAnswers(report, timeZone);
   return (
     <RowGroup>
-      {givenAnswers.length === 0 && <DetailRow label="Summary">Nothing written yet</DetailRow>}
-      {givenAnswers.map(({ label, icon, text }) => (
+      {answers.length === 0 && <DetailRow label="Summary">Nothing written yet</DetailRow>}
+      {answers.map(({ label, icon, text }) => (
         <DetailRow key={label} label={label} icon={icon}>
           {text}
         </DetailRow>

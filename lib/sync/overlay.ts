@@ -1,4 +1,4 @@
-import type { CurrentUser, Note, Report, Shift, ShiftDetail } from '@/api/generated';
+import type { CurrentUser, Note, Report, ReportInput, Shift, ShiftDetail } from '@/api/generated';
 import { isPhotoOf, listPhotoFileNames } from './queue-changes';
 import type { QueueItem, QueueItemOfType, StoredQueue } from './queue-types';
 
@@ -92,20 +92,33 @@ function overlayNotes(shift: ShiftDetail, queue: StoredQueue, user: CurrentUser)
     });
 }
 
+/** What the worker writes in a report. */
+export type ReportContent = Omit<
+  Report,
+  'id' | 'shiftId' | 'authorId' | 'status' | 'updatedAt' | 'submittedAt'
+>;
+
+/** Gives each missing answer its empty value. */
+export function toReportContent(report: Partial<ReportInput> | null): ReportContent {
+  return {
+    tasksDone: report?.tasksDone ?? [],
+    mood: report?.mood ?? null,
+    mealsFluids: report?.mealsFluids ?? '',
+    medicationGiven: report?.medicationGiven ?? null,
+    medicationDetail: report?.medicationDetail ?? '',
+    summary: report?.summary ?? '',
+    handover: report?.handover ?? '',
+    wakeUps: (report?.wakeUps ?? []).map(({ start, end, reason = '' }) => ({ start, end, reason })),
+  };
+}
+
 function toReport({ id, body, createdAt }: QueueItemOfType<'report'>, authorId: string): Report {
   return {
+    ...toReportContent(body),
     id,
     shiftId: body.shiftId,
     authorId,
     status: body.status,
-    tasksDone: body.tasksDone ?? [],
-    mood: body.mood ?? null,
-    mealsFluids: body.mealsFluids ?? '',
-    medicationGiven: body.medicationGiven ?? null,
-    medicationDetail: body.medicationDetail ?? '',
-    summary: body.summary ?? '',
-    handover: body.handover ?? '',
-    wakeUps: (body.wakeUps ?? []).map((wakeUp) => ({ reason: '', ...wakeUp })),
     updatedAt: createdAt,
     submittedAt: body.status === 'submitted' ? createdAt : null,
   };

@@ -12,6 +12,13 @@ function dependsOn(item: QueueItem, earlierItem: QueueItem): boolean {
   return item.type === 'report' && (isClockIn(earlierItem) || earlierItem.type === 'report');
 }
 
+/** Whether `item` cannot be sent until the user resolves an earlier failed item. */
+export function isBlockedByFailure(item: QueueItem, items: QueueItem[]): boolean {
+  return items
+    .slice(0, items.indexOf(item))
+    .some((earlierItem) => earlierItem.status === 'failed' && dependsOn(item, earlierItem));
+}
+
 /** The oldest pending item that depends on no queued item. A photo goes only when no text is ready. */
 export function selectNextItem(
   items: QueueItem[],

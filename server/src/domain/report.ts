@@ -29,21 +29,34 @@ export interface ReportValues {
   wakeUps: WakeUp[];
 }
 
-/** Returns the message for the first fault of `wakeUp`. `others` are the report's other wake-ups. */
-export function validateWakeUp(
-  wakeUp: WakeUp,
-  others: WakeUp[],
-  shift: SleepoverTimes,
+/** Returns the message for the first fault of the times. `others` are the report's other wake-ups. */
+export function validateWakeUpTimes(
+  wakeUp: Period,
+  others: Period[],
+  sleepover: Period | null,
 ): string | undefined {
-  const sleepover = getSleepoverPeriod(shift);
   if (calculateDurationMinutes(wakeUp) <= 0) return 'A wake-up must end after it starts.';
   if (sleepover && calculateSharedMinutes(wakeUp, sleepover) === 0) {
     return 'A wake-up must be during the sleepover. Check its times.';
   }
-  if (others.some((other) => calculateSharedMinutes(wakeUp, other) > 0)) {
-    return 'Two wake-ups overlap. Check their times.';
-  }
-  return validateRequiredText(wakeUp.reason, MAX_LONG_TEXT_LENGTH, 'Say why you were woken.');
+  return others.some((other) => calculateSharedMinutes(wakeUp, other) > 0)
+    ? 'Two wake-ups overlap. Check their times.'
+    : undefined;
+}
+
+export function validateWakeUpReason(reason: string): string | undefined {
+  return validateRequiredText(reason, MAX_LONG_TEXT_LENGTH, 'Say why you were woken.');
+}
+
+function validateWakeUp(
+  wakeUp: WakeUp,
+  others: WakeUp[],
+  shift: SleepoverTimes,
+): string | undefined {
+  return (
+    validateWakeUpTimes(wakeUp, others, getSleepoverPeriod(shift)) ??
+    validateWakeUpReason(wakeUp.reason)
+  );
 }
 
 function validateText(text: string, blankMessage?: string): string | undefined {

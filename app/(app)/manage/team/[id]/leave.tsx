@@ -1,0 +1,1 @@
+export { RecordLeaveScreen as default } from '@/features/leave';

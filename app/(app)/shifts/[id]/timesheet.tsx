@@ -1,0 +1,1 @@
+export { ShiftTimesheetScreen as default } from '@/features/timesheets';

@@ -1,0 +1,2 @@
+export { ShiftTimesheetScreen, TimesheetScreen } from './screens/TimesheetScreen';
+export { TimesheetsScreen } from './screens/TimesheetsScreen';
