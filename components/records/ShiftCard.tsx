@@ -27,6 +27,8 @@ interface ShiftCardProps {
   shift: Shift;
   /** Replaces the suburb before the shift's length, for example with the worker's name. */
   detail?: string;
+  /** Follows the client's name, for a card that is not under a day heading. */
+  dayText?: string;
   /** Replaces the status badge. */
   badge?: BadgeProps;
   /** Keep its identity stable, so that the memoized card skips renders. */
@@ -38,6 +40,7 @@ interface ShiftCardProps {
 export const ShiftCard = memo(function ShiftCard({
   shift,
   detail,
+  dayText,
   badge,
   onPress,
   footer,
@@ -53,7 +56,7 @@ export const ShiftCard = memo(function ShiftCard({
   const endText = isOvernight
     ? `${formatWeekday(getWeekday(endDate))} ${formatTime(shift.end, timeZone).replace(':00', '')}`
     : formatTime(shift.end, timeZone);
-  const title = getShiftTitle(shift);
+  const title = [getShiftTitle(shift), dayText].filter(Boolean).join(' · ');
   const suburb = shift.client.preferredName && shift.client.suburb;
   const subtitle = [detail ?? suburb, formatShiftLength(shift)].filter(Boolean).join(' · ');
 

@@ -1,6 +1,11 @@
 import type { LocalDate } from '@domain/local-date';
 import { formatCount } from '@domain/text';
-import type { AssignmentCheck, AssignmentFinding, SeriesOutcome } from '@/api/generated';
+import type {
+  AssignmentCheck,
+  AssignmentFinding,
+  SeriesClash,
+  SeriesOutcome,
+} from '@/api/generated';
 import type { IconName } from '@/components/ui';
 import { formatDay } from '@/lib/format/dates';
 import { getFirstName } from '@/lib/format/names';
@@ -9,7 +14,7 @@ import type { Tone } from '@/theme';
 /** One consequence of a roster change, shown before it is confirmed. */
 export interface Notice {
   title: string;
-  detail?: string;
+  detail: string;
   tone: Tone;
   icon: IconName;
 }
@@ -39,6 +44,16 @@ function formatDateList(dates: LocalDate[], today: LocalDate): string {
 function formatDateSpan(dates: LocalDate[], today: LocalDate): string {
   const outerDates = dates.filter((_date, index) => index === 0 || index === dates.length - 1);
   return outerDates.map((date) => formatDay(date, today)).join(' to ');
+}
+
+/** One line for each reason, with every date that it affects. */
+function formatClashes(clashes: SeriesClash[], today: LocalDate): string {
+  const daysByReason = new Map<string, string[]>();
+  for (const { date, violations } of clashes) {
+    const reason = joinMessages(violations, '; ');
+    daysByReason.set(reason, [...(daysByReason.get(reason) ?? []), formatDay(date, today)]);
+  }
+  return [...daysByReason].map(([reason, days]) => `${reason}: ${days.join(', ')}`).join('\n');
 }
 
 function describeClientAccess({ workerName, clientName }: PeopleNames): Notice {
@@ -99,9 +114,6 @@ export function describeSeriesOutcome(
   today: LocalDate,
 ): Notice[] {
   const { dates, clashes, warnings, adjustedDates, unassignedShiftCount } = outcome;
-  const clashLines = clashes.map(
-    ({ date, violations }) => `${formatDay(date, today)}: ${joinMessages(violations, '; ')}`,
-  );
   const warningLines = warnings.map(
     (warning) => `${warning.message}: ${formatDateList(warning.dates, today)}`,
   );
@@ -114,7 +126,7 @@ export function describeSeriesOutcome(
     },
     clashes.length > 0 && {
       title: `${clashes.length} will be left open`,
-      detail: clashLines.join('\n'),
+      detail: formatClashes(clashes, today),
       tone: 'warning',
       icon: 'person-remove-outline',
     },

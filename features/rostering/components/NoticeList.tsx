@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
-import { ListRow, RowGroup } from '@/components/ui';
+import { StyleSheet } from 'react-native';
+import { AppText, Column, IconTile, Row, RowGroup } from '@/components/ui';
+import { spacing } from '@/theme';
 import type { Notice } from '../notices';
 
 export function NoticeList({ notices }: { notices: Notice[] }): ReactElement | null {
@@ -7,8 +9,20 @@ export function NoticeList({ notices }: { notices: Notice[] }): ReactElement | n
   return (
     <RowGroup>
       {notices.map(({ title, detail, icon, tone }) => (
-        <ListRow key={title} title={title} subtitle={detail} icon={icon} tone={tone} />
+        <Row key={title} gap="md" align="flex-start" accessible style={styles.notice}>
+          <IconTile name={icon} tone={tone} />
+          <Column gap="none" fill>
+            <AppText variant="bodyStrong">{title}</AppText>
+            <AppText variant="caption" tone="secondary">
+              {detail}
+            </AppText>
+          </Column>
+        </Row>
       ))}
     </RowGroup>
   );
 }
+
+const styles = StyleSheet.create({
+  notice: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+});

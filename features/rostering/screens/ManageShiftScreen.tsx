@@ -34,11 +34,13 @@ function ManagedShift({ shift, query }: { shift: ShiftView; query: QueryStatus }
       query={query}
       headerAccessory={<Badge {...getShiftBadge(shift, useNow())} />}
       footer={
-        <Button
-          label={primaryAction.label}
-          icon={primaryAction.icon}
-          onPress={primaryAction.onPress}
-        />
+        primaryAction && (
+          <Button
+            label={primaryAction.label}
+            icon={primaryAction.icon}
+            onPress={primaryAction.onPress}
+          />
+        )
       }
     >
       <ShiftSummary shift={shift} />

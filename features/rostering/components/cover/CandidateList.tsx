@@ -48,7 +48,6 @@ export function CandidateList({ title, shift, refetchShift }: CandidateListProps
   const today = toLocalDate(now, timeZone);
   const date = toLocalDate(shift.start, timeZone);
   const weekLabel = getWeekStart(date) === getWeekStart(today) ? 'this week' : 'that week';
-  const shiftDetail = [formatDay(date, today), shift.client.suburb].filter(Boolean).join(' · ');
 
   function toggleSearch(): void {
     setIsSearching(!isSearching);
@@ -76,7 +75,7 @@ export function CandidateList({ title, shift, refetchShift }: CandidateListProps
             <SearchBox label="Search workers" value={text} onChangeText={setText} autoFocus />
           )
         }
-        listHeader={!isSearching && <ShiftCard shift={shift} detail={shiftDetail} />}
+        listHeader={!isSearching && <ShiftCard shift={shift} dayText={formatDay(date, today)} />}
         renderItem={(row) =>
           row.type === 'heading' ? (
             <SectionHeader variant="overline" title={row.title} />

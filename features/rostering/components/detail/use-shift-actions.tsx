@@ -11,7 +11,8 @@ import { ManualClockSheet } from './ManualClockSheet';
 import { UnassignSheet } from './UnassignSheet';
 
 interface ShiftActions {
-  primaryAction: TileAction;
+  /** Undefined for a completed shift, which needs nothing from the coordinator. */
+  primaryAction: TileAction | undefined;
   otherActions: TileAction[];
   sheet: ReactNode;
 }
@@ -67,7 +68,7 @@ export function useShiftActions(shift: ShiftDetail, series: ShiftSeries | undefi
     onPress: () => setSheetName('cancel'),
   };
 
-  const [primaryAction = duplicate, ...otherActions] = [
+  const actions = [
     isUnfilled(shift.status) && findWorker,
     canRecordClock && isClockDue && recordClock,
     !isCancelled && edit,
@@ -76,6 +77,8 @@ export function useShiftActions(shift: ShiftDetail, series: ShiftSeries | undefi
     canUnassign && unassign,
     canCancel && cancel,
   ].filter((action) => action !== false);
+  const primaryAction = shift.status === 'completed' ? undefined : actions[0];
+  const otherActions = actions.filter((action) => action !== primaryAction);
 
   const sheet = (
     <>

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { DateField, FormScreen, PersonField, TextField } from '@/components/forms';
 import { Banner } from '@/components/ui';
 import { useTimeZone } from '@/lib/hooks/use-app';
@@ -35,8 +35,20 @@ export function ShiftForm({
     validate: (values) =>
       validateShiftForm(values, { timeZone, earliestDate: shift ? null : today }),
   });
-  const { control } = form;
+  const { control, subscribe, trigger } = form;
   const arePeopleFixed = !series && !!shift?.clockInAt;
+
+  // An edit revalidates only its own field, but a new date can resolve the error on a time.
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback({ name, errors = {} }) {
+          if (name && Object.keys(errors).length > 0) void trigger();
+        },
+      }),
+    [subscribe, trigger],
+  );
 
   return (
     <FormScreen
