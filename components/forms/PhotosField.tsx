@@ -22,7 +22,7 @@ export function PhotosField<Values extends DraftPhotos>({
   const remainingCount = MAX_PHOTOS_PER_RECORD - fileNames.length;
   const hint =
     remainingCount > 0
-      ? `Up to ${MAX_PHOTOS_PER_RECORD}. Photos you take here stay out of your phone's gallery.`
+      ? `Up to ${MAX_PHOTOS_PER_RECORD}. None are saved to your phone's gallery.`
       : `That's the limit of ${MAX_PHOTOS_PER_RECORD}. Remove one to add another.`;
   return (
     <FieldFrame label="Photos (optional)" hint={hint}>

@@ -28,7 +28,7 @@ export interface SyncQueueOptions extends SenderDependencies {
   userId: string;
   storage: KeyValueStorage;
   onChange(state: QueueState): void;
-  /** Called after a pass in which the server accepted or refused an item. */
+  /** Called after a pass in which the server accepted or refused an item, and after each photo. */
   onServerChange(): void;
 }
 
@@ -165,7 +165,10 @@ export class SyncQueue {
     switch (outcome.type) {
       case 'accepted':
         await this.queue.recordOutcome((queue) => completeItem(queue, item, outcome.record));
-        if (item.type === 'photo') this.options.photoFiles.deletePhoto(item.fileName);
+        if (item.type !== 'photo') return;
+        this.options.photoFiles.deletePhoto(item.fileName);
+        // With its file gone, the photo is absent from the screen until its record is refetched.
+        this.options.onServerChange();
         return;
       case 'refused':
         return this.queue.recordOutcome((queue) =>

@@ -92,5 +92,12 @@ export async function pickValue(label: string, value: string) {
 }
 
 export function waitUntilAbsent(text: string | RegExp) {
-  return waitFor(() => expect(screen.queryByText(text)).toBeNull());
+  // A failed matcher formats the matched element on every poll, which starves the app of CPU.
+  return waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
+}
+
+export async function launchAppAt(account: Account, href: string) {
+  const phone = await launchApp(account);
+  await openRoute(href);
+  return phone;
 }

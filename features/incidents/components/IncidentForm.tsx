@@ -95,7 +95,7 @@ export function IncidentForm({
         tone="info"
         icon="call-outline"
         title="Is anyone in danger?"
-        message="Get help first. This can wait."
+        message="Get help first."
         action={{
           label: `Call ${EMERGENCY_NUMBER}`,
           onPress: () => system.callPhoneNumber(EMERGENCY_NUMBER),
@@ -117,7 +117,7 @@ export function IncidentForm({
         control={control}
         name="location"
         label="Where did it happen?"
-        placeholder="The address, and the room or spot"
+        placeholder="Address and room"
       />
 
       <SectionHeader variant="overline" title="The incident" />
@@ -151,7 +151,7 @@ export function IncidentForm({
       />
       <PhotosField control={control} />
       <AppText variant="caption" tone="secondary">
-        {"Check it over. A report can't be changed once it's submitted."}
+        {"A report can't be changed once it's submitted."}
       </AppText>
     </FormScreen>
   );

@@ -46,7 +46,10 @@ export function NotificationRow({ notification, onRecord }: NotificationRowProps
             Reference {reference}
           </AppText>
           <AppText variant="caption" tone="muted">
-            Notified: {formatDayAndTime(notifiedAt, timeZone, today)} · Recorded by {recordedByName}
+            Notified: {formatDayAndTime(notifiedAt, timeZone, today)}
+          </AppText>
+          <AppText variant="caption" tone="muted">
+            Recorded by {recordedByName}
           </AppText>
         </Column>
       ) : (
