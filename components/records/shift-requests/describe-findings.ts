@@ -4,3 +4,9 @@ import type { AssignmentFinding } from '@/api/generated';
 export function describeFindings(findings: AssignmentFinding[]): string {
   return findings.map((finding) => finding.message).join(' · ');
 }
+
+/** "Marked unavailable, and 2 more", for a list row. */
+export function summarizeFindings(findings: AssignmentFinding[]): string {
+  const firstMessage = describeFindings(findings.slice(0, 1));
+  return findings.length > 1 ? `${firstMessage}, and ${findings.length - 1} more` : firstMessage;
+}

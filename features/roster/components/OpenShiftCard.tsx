@@ -2,7 +2,10 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { RequestEligibility, Shift } from '@/api/generated';
 import { ShiftCard } from '@/components/records/ShiftCard';
-import { describeFindings } from '@/components/records/shift-requests/describe-findings';
+import {
+  describeFindings,
+  summarizeFindings,
+} from '@/components/records/shift-requests/describe-findings';
 import type { ShiftRequestActions } from '@/components/records/shift-requests/use-shift-request-actions';
 import { AppText, Button, Icon, Row, type IconName, type TextTone } from '@/components/ui';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme';
@@ -22,7 +25,7 @@ function getHint(shift: Shift, eligibility: RequestEligibility | undefined): Hin
   if (violations.length > 0)
     return { text: describeFindings(violations), icon: 'close-circle', tone: 'danger' };
   if (warnings.length > 0)
-    return { text: describeFindings(warnings), icon: 'alert-circle', tone: 'warning' };
+    return { text: summarizeFindings(warnings), icon: 'alert-circle', tone: 'warning' };
   return { text: 'No clashes', icon: 'checkmark-circle', tone: 'success' };
 }
 

@@ -44,7 +44,7 @@ export function OpenShiftDetail({ shift, query }: OpenShiftDetailProps): ReactEl
   function getPrimaryButton(): ButtonProps {
     if (ownRequestId)
       return {
-        label: 'Withdraw',
+        label: 'Withdraw my request',
         variant: 'secondary',
         onPress: () => actions.startWithdrawal(ownRequestId, shift),
       };

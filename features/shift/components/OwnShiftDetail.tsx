@@ -63,7 +63,20 @@ export function OwnShiftDetail({ shift, query, isReadOnly }: OwnShiftDetailProps
       title="Shift"
       query={query}
       headerAccessory={<Badge tone={badge.tone} label={badge.label + elapsed} />}
-      footer={primaryButton && <Button {...primaryButton} />}
+      footer={
+        primaryButton && (
+          <>
+            <Button {...primaryButton} />
+            {canReleaseShift(shift, now) && (
+              <Button
+                variant="dangerText"
+                label="I can't make it"
+                onPress={() => setIsReleaseSheetOpen(true)}
+              />
+            )}
+          </>
+        )
+      }
     >
       <ShiftSummary shift={shift} />
       <MedicalAlertsPanel text={shift.medicalAlerts} />
@@ -79,14 +92,6 @@ export function OwnShiftDetail({ shift, query, isReadOnly }: OwnShiftDetailProps
       )}
       {(isUpcoming || isClockedIn) && <HandoverSection handovers={shift.handovers} />}
       <ShiftRecords shift={shift} />
-      {canReleaseShift(shift, now) && (
-        <Button
-          variant="dangerText"
-          icon="close-circle-outline"
-          label="I can't make it"
-          onPress={() => setIsReleaseSheetOpen(true)}
-        />
-      )}
       {isReleaseSheetOpen && (
         <ReleaseSheet shift={shift} onClose={() => setIsReleaseSheetOpen(false)} />
       )}
