@@ -56,5 +56,5 @@ export function PersonCard({
 
 const styles = StyleSheet.create({
   card: { paddingVertical: spacing.md },
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, marginRight: spacing.sm },
 });

@@ -32,7 +32,7 @@ export function MemberFields({ control, emailHint }: MemberFieldsProps): ReactEl
         control={control}
         name="payrollId"
         label="Payroll ID (optional)"
-        hint="Their ID in your payroll system. It goes in the payroll export."
+        hint="Identifies them in the payroll export."
         autoCapitalize="characters"
         autoCorrect={false}
       />
