@@ -1,5 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { Agent } from 'node:http';
 import path from 'node:path';
 import { create as createAxios } from 'axios';
 
@@ -10,6 +11,8 @@ export function createApiCaller(baseUrl: string, token?: string) {
   const client = createAxios({
     baseURL: baseUrl,
     adapter: 'http',
+    // A pooled socket would be reused by the app after the server closed it during a slow launch.
+    httpAgent: new Agent({ keepAlive: false }),
     proxy: false,
     validateStatus: null,
     headers: token ? { Authorization: `Bearer ${token}` } : {},
