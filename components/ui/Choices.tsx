@@ -32,6 +32,7 @@ export function Segments<Value>({
   kind = 'tabs',
 }: SegmentsProps<Value>): ReactElement {
   const colors = useColors();
+  const labelVariant = options.length > 3 ? 'captionStrong' : 'label';
   return (
     <Panel
       shape="pill"
@@ -72,7 +73,7 @@ export function Segments<Value>({
                 </AppText>
               )}
               <AppText
-                variant={options.length > 3 ? 'captionStrong' : 'label'}
+                variant={hasCount ? 'badge' : labelVariant}
                 tone={isSelected ? 'onAccent' : 'secondary'}
                 isCentered
               >

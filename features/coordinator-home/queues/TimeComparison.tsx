@@ -24,7 +24,8 @@ export function TimeComparison({ timesheet }: { timesheet: TimesheetDetail }): R
   function formatInstant(instant: Instant | null): string {
     if (!instant) return 'None';
     const date = toLocalDate(instant, timeZone);
-    const time = formatTime(instant, timeZone);
+    // The non-breaking space makes a narrow column wrap after the weekday.
+    const time = formatTime(instant, timeZone).replace(' ', '\u00a0');
     return date === shiftDate ? time : `${formatWeekday(getWeekday(date))} ${time}`;
   }
 
