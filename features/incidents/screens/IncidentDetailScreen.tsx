@@ -31,7 +31,7 @@ export function IncidentDetailScreen(): ReactElement {
   let footer: ReactNode = null;
   if (failedItem) {
     // The correction gets a new id, so this screen must not stay behind the form.
-    const href = `${ROUTES.newIncident()}?itemId=${id}`;
+    const href = ROUTES.editUnsentIncident(id);
     footer = <Button label="Edit and send again" onPress={() => router.replace(href)} />;
   } else if (canReview && incident.status !== 'closed') {
     footer = <ReviewActions incident={incident} />;

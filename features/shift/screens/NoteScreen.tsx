@@ -47,7 +47,7 @@ function NoteForm({ shiftId, subject, failedItem }: NoteFormProps): ReactElement
       body: originalNote?.body ?? '',
       photoFileNames: failedItem?.photoFileNames ?? [],
     },
-    validate: validateNote,
+    validate: (values) => validateNote(values),
     async onSubmit({ body, photoFileNames }) {
       await syncQueue.enqueueWrite({
         write: {
