@@ -12,3 +12,4 @@ export { PhotoPickerSheet } from './PhotoPicker';
 export { PhotosField } from './PhotosField';
 export { PickerBox } from './PickerBox';
 export { TextField } from './TextField';
+export { WeekdaysField } from './WeekdaysField';

@@ -8,7 +8,7 @@ import type { FieldErrors } from '@domain/field-errors';
 import type { LocalTime } from '@domain/time-zone';
 import { isAllDay, START_OF_DAY } from '@/lib/format/availability';
 
-export interface PeriodFormValues {
+interface PeriodFormValues {
   weekdays: number[];
   isAllDay: boolean;
   startTime: LocalTime;

@@ -30,6 +30,13 @@ export function getItemHeading(item: QueueItem): { title: string; icon: IconName
   }
 }
 
+/** The server's message. Its wording of every 403 tells a user nothing, so that one is explained. */
+export function describeRefusal(message: string): string {
+  return message === 'not permitted'
+    ? "Not permitted: you don't have access to this any more. Tell your coordinator before you discard it."
+    : message;
+}
+
 /** Everything that the user entered, read from the item alone, so it needs no access to the shift. */
 export function listItemDetails(item: QueueItem, timeZone: string, today: LocalDate): ItemDetail[] {
   const formatInstant = (instant: Instant): string => formatDayAndTime(instant, timeZone, today);

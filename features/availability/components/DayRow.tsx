@@ -1,3 +1,4 @@
+import { formatWeekday } from '@domain/time-format';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { UnavailablePeriod } from '@/api/generated';
@@ -6,18 +7,20 @@ import { formatUnavailablePeriod, isAllDay } from '@/lib/format/availability';
 import { spacing } from '@/theme';
 
 interface DayRowProps {
+  weekday: number;
+  /** The weekday in full, for the accessible labels. */
   name: string;
   periods: UnavailablePeriod[];
   /** Receives null to add a period. */
   onEdit(period: UnavailablePeriod | null): void;
 }
 
-export function DayRow({ name, periods, onEdit }: DayRowProps): ReactElement {
+export function DayRow({ weekday, name, periods, onEdit }: DayRowProps): ReactElement {
   const isFullyMarked = periods.some(isAllDay);
   return (
     <Row style={styles.row}>
       <AppText variant="bodyStrong" style={styles.name}>
-        {name}
+        {formatWeekday(weekday)}
       </AppText>
       <Column gap="none" fill align="flex-start">
         {periods.length === 0 && <AppText tone="muted">Available</AppText>}
@@ -41,6 +44,6 @@ export function DayRow({ name, periods, onEdit }: DayRowProps): ReactElement {
 
 const styles = StyleSheet.create({
   row: { paddingLeft: spacing.lg, padding: spacing.xs },
-  name: { minWidth: 92 },
+  name: { minWidth: 48 },
   period: { maxWidth: '100%' },
 });

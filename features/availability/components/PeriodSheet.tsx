@@ -1,44 +1,11 @@
-import { formatWeekday } from '@domain/time-format';
 import type { ReactElement } from 'react';
-import { useController, useWatch, type Control } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import type { UnavailablePeriod } from '@/api/generated';
-import { FieldFrame, FormFailureBanner, SwitchField, TimeField } from '@/components/forms';
-import { Button, Chip, Row, Sheet } from '@/components/ui';
-import { WEEKDAYS } from '@/lib/format/availability';
+import { FormFailureBanner, SwitchField, TimeField, WeekdaysField } from '@/components/forms';
+import { Button, Row, Sheet } from '@/components/ui';
 import { useAction } from '@/lib/hooks/use-action';
 import { useAppForm } from '@/lib/hooks/use-app-form';
-import {
-  mergePeriods,
-  toPeriodFormValues,
-  validatePeriodForm,
-  type PeriodFormValues,
-} from '../period-values';
-
-function WeekdaysField({ control }: { control: Control<PeriodFormValues> }): ReactElement {
-  const {
-    field: { value: weekdays, onChange },
-    fieldState,
-  } = useController({ control, name: 'weekdays' });
-  return (
-    <FieldFrame label="Days" error={fieldState.error?.message}>
-      <Row wrap>
-        {WEEKDAYS.map(({ weekday }) => {
-          const isSelected = weekdays.includes(weekday);
-          const otherWeekdays = weekdays.filter((other) => other !== weekday);
-          return (
-            <Chip
-              key={weekday}
-              role="checkbox"
-              label={formatWeekday(weekday)}
-              isSelected={isSelected}
-              onPress={() => onChange(isSelected ? otherWeekdays : [...weekdays, weekday])}
-            />
-          );
-        })}
-      </Row>
-    </FieldFrame>
-  );
-}
+import { mergePeriods, toPeriodFormValues, validatePeriodForm } from '../period-values';
 
 interface PeriodSheetProps {
   /** The period to edit; null adds one. */
@@ -73,7 +40,7 @@ export function PeriodSheet({
 
   return (
     <Sheet title="When can't you work?" subtitle="This repeats every week" onClose={onClose}>
-      <WeekdaysField control={control} />
+      <WeekdaysField control={control} name="weekdays" label="Days" />
       <SwitchField control={control} name="isAllDay" label="All day" />
       {!isAllDay && (
         <Row gap="md" align="flex-start">

@@ -61,6 +61,7 @@ export function AvailabilityScreen(): ReactElement {
         {WEEKDAYS.map(({ weekday, name }) => (
           <DayRow
             key={weekday}
+            weekday={weekday}
             name={name}
             periods={listDayPeriods(periods, weekday)}
             onEdit={(period) => setSelection({ period, weekday })}

@@ -63,7 +63,7 @@ function RecordLeaveForm({ worker }: { worker: UserDetail }): ReactElement {
         <ListRow
           leading={<Avatar name={worker.name} />}
           title={worker.name}
-          subtitle="Approved straight away. Past dates are fine."
+          subtitle="Approved at once, for any date"
         />
       </Panel>
       <LeaveFields form={form} />

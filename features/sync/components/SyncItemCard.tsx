@@ -6,7 +6,7 @@ import { useAction } from '@/lib/hooks/use-action';
 import { useSyncQueue, useTimeZone } from '@/lib/hooks/use-app';
 import { useToday } from '@/lib/hooks/use-now';
 import type { QueueItem } from '@/lib/sync/queue-types';
-import { getItemHeading, listItemDetails } from '../describe-item';
+import { describeRefusal, getItemHeading, listItemDetails } from '../describe-item';
 
 interface SyncItemCardProps {
   item: QueueItem;
@@ -47,7 +47,7 @@ export function SyncItemCard({
       </Row>
       {item.failureMessage ? (
         <AppText variant="label" tone="danger" selectable>
-          {item.failureMessage}
+          {describeRefusal(item.failureMessage)}
         </AppText>
       ) : null}
       {isBlocked && (

@@ -29,7 +29,7 @@ export function FortnightCard({
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const figures = [
     { label: 'Approved', text: totals && formatHours(totals.approvedHours) },
-    { label: 'Waiting', text: totals && formatHours(totals.submittedHours) },
+    { label: 'Submitted', text: totals && formatHours(totals.submittedHours) },
     { label: 'Travel', text: totals && `${totals.km.toLocaleString('en-AU')} km` },
   ];
   return (

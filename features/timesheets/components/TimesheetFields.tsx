@@ -1,4 +1,4 @@
-import { formatTimeRange } from '@domain/time-format';
+import { formatLocalDate, formatTimeRange } from '@domain/time-format';
 import { crossesDaylightSavingChange } from '@domain/time-zone';
 import { calculateTimesheetTotals, isTimesheetAdjusted } from '@domain/timesheet';
 import { useState, type ReactElement } from 'react';
@@ -79,8 +79,18 @@ export function PeriodFields({
       </Row>
       {(dateCount > 1 || end <= start) && (
         <Row gap="md" align="flex-start">
-          <DateField {...fieldProps} name="startDate" label="Start date" />
-          <DateField {...fieldProps} name="endDate" label="End date" />
+          <DateField
+            {...fieldProps}
+            name="startDate"
+            label="Start date"
+            formatValue={formatLocalDate}
+          />
+          <DateField
+            {...fieldProps}
+            name="endDate"
+            label="End date"
+            formatValue={formatLocalDate}
+          />
         </Row>
       )}
     </>
