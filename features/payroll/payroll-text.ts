@@ -1,6 +1,8 @@
 import { formatCount } from '@domain/text';
-import type { PayrollBlocker, PayrollBlockerCounts, PayrollTotals } from '@/api/generated';
+import type { PayPeriodSummary, PayrollBlocker, PayrollBlockerCounts } from '@/api/generated';
 import { formatHours } from '@/lib/format/dates';
+
+type PayrollTotals = PayPeriodSummary['totals'];
 
 export const BLOCKER_LABELS: Record<PayrollBlocker['reason'], string> = {
   no_timesheet: 'No timesheet',

@@ -190,3 +190,18 @@ it('leads from an unknown address to the start screen', async () => {
 
   expect(await screen.findByText('No upcoming shifts')).toBeOnTheScreen();
 });
+
+it('shows the crash screen when a screen throws, and recovers on Try again', async () => {
+  const { worker } = await createProvider(server);
+  const phone = await launchApp(worker);
+  const getPermission = jest.spyOn(phone.notifications, 'getPermission').mockImplementation(() => {
+    throw new Error('getPermission failed');
+  });
+  await openRoute('/settings');
+  await screen.findByText('Something went wrong');
+  getPermission.mockRestore();
+
+  await press('Try again');
+
+  expect(await screen.findByRole('button', { name: 'Open menu' })).toBeOnTheScreen();
+});

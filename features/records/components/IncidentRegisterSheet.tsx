@@ -1,3 +1,4 @@
+import type { ExportRange } from '@domain/export-range';
 import { validateLocalDateRange } from '@domain/local-date-range';
 import type { ReactElement } from 'react';
 import { ExportRangeFields, FormFailureBanner } from '@/components/forms';
@@ -10,7 +11,7 @@ import { getRecentMonths, listAuditPresets } from '../audit-ranges';
 export function IncidentRegisterSheet({ onClose }: { onClose(): void }): ReactElement {
   const today = useToday();
   const shareDownload = useShareDownload();
-  const form = useAppForm({
+  const form = useAppForm<ExportRange>({
     defaultValues: getRecentMonths(today, 12),
     validate: validateLocalDateRange,
     async onSubmit(range) {

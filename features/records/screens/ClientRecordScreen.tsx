@@ -1,3 +1,4 @@
+import type { ExportRange } from '@domain/export-range';
 import { validateLocalDateRange } from '@domain/local-date-range';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
@@ -18,7 +19,7 @@ export function ClientRecordScreen(): ReactElement {
   const today = useToday();
   const shareDownload = useShareDownload();
   const [exportKind, setExportKind] = useState<'record' | 'supports'>('record');
-  const form = useAppForm({
+  const form = useAppForm<ExportRange>({
     defaultValues: getRecentMonths(today, 3),
     validate: validateLocalDateRange,
     onSubmit: (range) =>
@@ -66,7 +67,7 @@ export function ClientRecordScreen(): ReactElement {
         <RowGroup>
           <CheckRow
             label="Full record"
-            description="A PDF of supports, reports, notes and incidents"
+            description="A PDF with reports, notes and incidents"
             value={exportKind === 'record'}
             onChange={() => setExportKind('record')}
           />

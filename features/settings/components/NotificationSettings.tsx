@@ -75,7 +75,7 @@ function ReminderSettings(): ReactElement {
         </Column>
         <SwitchRow
           label="Remind me to clock out"
-          description={`If you're still clocked in ${CLOCK_OUT_REMINDER_DELAY_MINUTES} min after the end`}
+          description={`When it's ${CLOCK_OUT_REMINDER_DELAY_MINUTES} min overdue`}
           value={isClockOutReminderOn}
           onChange={(isOn) => switchReminder(isOn, { isClockOutReminderOn: isOn })}
         />

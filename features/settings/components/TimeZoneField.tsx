@@ -16,6 +16,7 @@ export function TimeZoneField<Values extends FieldValues>({
     field: { ref, value, onChange },
     fieldState,
   } = useController({ control, name });
+  const isChanged = value !== savedTimeZone;
 
   function selectTimeZone(timeZone: string): void {
     setIsOpen(false);
@@ -23,7 +24,12 @@ export function TimeZoneField<Values extends FieldValues>({
   }
 
   return (
-    <FieldFrame {...frameProps} focusRef={ref} error={fieldState.error?.message}>
+    <FieldFrame
+      {...frameProps}
+      hint={isChanged ? undefined : frameProps.hint}
+      focusRef={ref}
+      error={fieldState.error?.message}
+    >
       <PickerBox
         label={frameProps.label}
         valueText={getTimeZoneOption(value).label}
@@ -32,7 +38,7 @@ export function TimeZoneField<Values extends FieldValues>({
         isInvalid={fieldState.invalid}
         onPress={() => setIsOpen(true)}
       />
-      {value !== savedTimeZone && (
+      {isChanged && (
         <Banner
           tone="warning"
           icon="time-outline"
