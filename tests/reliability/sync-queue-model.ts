@@ -114,6 +114,7 @@ export async function runSequence(steps: Step[], users: [ModelUser, ModelUser]) 
   const confirmedWrites = new Map(users.map((user) => [user, [] as RecordWrite[]]));
   const acceptedMarkers: string[] = [];
   const serverErrorMarkers: string[] = [];
+  const unconfirmedMarkers: string[] = [];
   let faults: NetworkFault[] = [];
   let [user] = users;
   let app = await startAppProcess(phone);
@@ -167,6 +168,7 @@ export async function runSequence(steps: Step[], users: [ModelUser, ModelUser]) 
       );
       if ((await Promise.race([confirmation, app.killed])) === 'confirmed')
         confirmedWrites.get(user)!.push(write);
+      else unconfirmedMarkers.push(getMarker(write.body));
     }
     if (step.type === 'fault') faults.push(...Array(step.requestCount).fill(step.fault));
     if (step.type === 'setOnline') phone.network.setOnline(step.isOnline);
@@ -191,5 +193,9 @@ export async function runSequence(steps: Step[], users: [ModelUser, ModelUser]) 
       serverMarkers: await listServerMarkers(user),
     });
   }
-  return { outcomes, acceptedMarkers, serverErrorMarkers };
+  // A write that was stored just before a kill keeps that position when the user repeats it.
+  const arrivalMarkers = [...new Set(acceptedMarkers)].filter(
+    (marker) => !unconfirmedMarkers.includes(marker),
+  );
+  return { outcomes, arrivalMarkers, serverErrorMarkers };
 }
