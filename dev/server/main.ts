@@ -52,6 +52,8 @@ if (process.env.DEMO_DATA !== 'off') await seedDatabase(context);
 const devRouter = createDevRouter(context, smtpReceiver);
 const app = express().use(allowAnyOrigin).use('/dev', devRouter).use(createApp(context));
 const httpServer = createServer(app).listen(config.port, config.host);
+// A test process that is busy rendering can reuse a socket just as an idle timeout closes it.
+httpServer.keepAliveTimeout = 0;
 await once(httpServer, 'listening');
 const { port } = httpServer.address() as AddressInfo;
 config.publicUrl = `http://127.0.0.1:${port}`;
