@@ -8,7 +8,7 @@ import { DateField, FormFailureBanner, TextField, TimeField } from '@/components
 import { AppText, Button, Row, Sheet } from '@/components/ui';
 import { useTimeZone } from '@/lib/hooks/use-app';
 import { useAppForm } from '@/lib/hooks/use-app-form';
-import { getNow } from '@/lib/hooks/use-now';
+import { getNow, useNow } from '@/lib/hooks/use-now';
 import { useToast } from '@/lib/hooks/use-toast';
 
 const REASON_SUGGESTIONS = ['Phone was flat', 'Worker forgot'];
@@ -23,10 +23,12 @@ export function ManualClockSheet({ shift, kind, onClose }: ManualClockSheetProps
   const timeZone = useTimeZone();
   const showToast = useToast();
   const [recordManualClockEvent] = useRecordManualClockEventMutation();
+  const now = useNow();
+  const rosteredAt = kind === 'in' ? shift.start : shift.end;
   const form = useAppForm({
     draftKey: `manual-clock:${shift.id}:${kind}`,
     defaultValues: {
-      ...toLocalDateTime(kind === 'in' ? shift.start : shift.end, timeZone),
+      ...toLocalDateTime(rosteredAt < now ? rosteredAt : now, timeZone),
       reason: '',
     },
     validate({ reason, ...local }) {

@@ -104,6 +104,6 @@ export function RepeatFields({ form }: FormProps): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  weekday: { minWidth: 47, paddingHorizontal: 0 },
+  weekday: { flexGrow: 1, minWidth: 36, maxWidth: 88, paddingHorizontal: 0 },
   removeButton: { alignSelf: 'flex-start' },
 });

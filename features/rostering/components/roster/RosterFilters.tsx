@@ -1,7 +1,9 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import type { ListShiftsApiArg } from '@/api/generated';
 import { PersonPickerSheet, type Person } from '@/components/forms';
 import { Chip, Row, Sheet } from '@/components/ui';
+import { spacing } from '@/theme';
 
 interface StatusFilter {
   label: string;
@@ -58,6 +60,7 @@ export function RosterFilters({ filters, onChange }: RosterFiltersProps): ReactE
           icon={text ? 'close' : 'chevron-down'}
           isSelected={text !== undefined}
           onPress={() => (text ? onChange({ ...filters, [name]: null }) : setOpenName(name))}
+          style={styles.filter}
         />
       ))}
       {(openName === 'worker' || openName === 'client') && (
@@ -79,3 +82,7 @@ export function RosterFilters({ filters, onChange }: RosterFiltersProps): ReactE
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  filter: { flexGrow: 1, paddingHorizontal: spacing.sm },
+});
