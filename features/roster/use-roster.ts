@@ -61,7 +61,8 @@ export function useRoster(scope: RosterScope, windowIndexes: number[]): Roster {
   }, [windows]);
 
   const failedWindow = windows.find((window) => window.failure);
-  const fetchedAtMs = failedWindow && (failedWindow.staleAtMs ?? snapshot?.fetchedAtMs);
+  const snapshotAtMs = shifts.length > 0 ? snapshot?.fetchedAtMs : undefined;
+  const fetchedAtMs = failedWindow && (failedWindow.staleAtMs ?? snapshotAtMs);
   return {
     shifts,
     eligibilityByShiftId,

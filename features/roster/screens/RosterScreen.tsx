@@ -1,6 +1,7 @@
 import type { LocalDate } from '@domain/local-date';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import type { RosterScope } from '@/api/roster-window.api';
 import { useShiftRequestActions } from '@/components/records/shift-requests/use-shift-request-actions';
 import { Column, IconButton, Row, Segments } from '@/components/ui';
@@ -8,6 +9,9 @@ import { useToday } from '@/lib/hooks/use-now';
 import { RosterList } from '../components/RosterList';
 import { RosterWeek } from '../components/RosterWeek';
 import { useOpenShiftCount } from '../use-open-shift-count';
+
+// Below this width in text-scaled points, "Open shifts" and its count would wrap.
+const MIN_FULL_TAB_NAME_WIDTH = 360;
 
 export function RosterScreen(): ReactElement {
   const scope: RosterScope =
@@ -17,6 +21,8 @@ export function RosterScreen(): ReactElement {
   // Null follows today, so a roster left open overnight moves on with the date.
   const [chosenDate, setChosenDate] = useState<LocalDate | null>(null);
   const openShiftCount = useOpenShiftCount();
+  const { width, fontScale } = useWindowDimensions();
+  const openTabName = width / fontScale < MIN_FULL_TAB_NAME_WIDTH ? 'Open' : 'Open shifts';
   const { actions, sheet } = useShiftRequestActions();
 
   const toolbar = (
@@ -28,7 +34,7 @@ export function RosterScreen(): ReactElement {
             { value: 'mine', label: 'My shifts' },
             {
               value: 'open',
-              label: openShiftCount > 0 ? `Open shifts · ${openShiftCount}` : 'Open shifts',
+              label: openShiftCount > 0 ? `${openTabName} · ${openShiftCount}` : openTabName,
             },
           ]}
           value={scope}
