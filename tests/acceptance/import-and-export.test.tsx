@@ -148,6 +148,20 @@ describe('payroll', () => {
     expect(await screen.findByText(/Approved after their period was exported/)).toBeOnTheScreen();
   });
 
+  it('marks a period as partly exported while a late timesheet is unexported', async () => {
+    const provider = await createProvider(server);
+    const timesheet = await submitWorkedShift(
+      provider.worker,
+      await provider.createShift(LAST_TUESDAY),
+    );
+    await provider.coordinator.api.get('/exports/payroll?from=2026-12-28&to=2027-01-10');
+    await approveTimesheet(provider.coordinator, timesheet);
+
+    await openAsCoordinator('/payroll', provider);
+
+    expect(await screen.findByText('Partly exported')).toBeOnTheScreen();
+  });
+
   it('shows a field error for a period that ends before it starts', async () => {
     await openAsCoordinator('/payroll');
     await press(/^Change dates/);

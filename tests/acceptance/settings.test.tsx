@@ -109,7 +109,7 @@ describe('reminders', () => {
     await openRoute('/settings');
 
     await press('Remind me before each shift', 'switch');
-    await press('Open Settings');
+    await press('Settings');
 
     expect(phone.systemCalls).toContain('open settings');
   });

@@ -4,18 +4,22 @@ import { AppText, Badge, Column, FeaturePanel, Row } from '@/components/ui';
 import { formatAmount } from '../payroll-text';
 
 export function PeriodTotals({
-  summary: { totals, lastExportedAt },
+  summary: { totals, earlierTotals, alreadyExportedCount, lastExportedAt },
 }: {
   summary: PayPeriodSummary;
 }): ReactElement {
   const figures = { Hours: totals.hours, Kilometres: totals.km, Timesheets: totals.timesheetCount };
+  const isFullyExported =
+    alreadyExportedCount === totals.timesheetCount + earlierTotals.timesheetCount;
   return (
     <FeaturePanel>
       <Row justify="space-between" wrap>
         <AppText variant="overline" tone="onAccent">
           Approved for pay
         </AppText>
-        {lastExportedAt && <Badge tone="onAccent" icon="checkmark" label="Exported" />}
+        {lastExportedAt && (
+          <Badge tone="onAccent" label={isFullyExported ? 'Exported' : 'Partly exported'} />
+        )}
       </Row>
       <Row justify="space-between" wrap>
         {Object.entries(figures).map(([label, amount]) => (

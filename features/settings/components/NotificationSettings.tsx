@@ -40,9 +40,9 @@ function ReminderSettings(): ReactElement {
         <Banner
           tone="warning"
           icon="notifications-off-outline"
-          title="Reminders can't show"
-          message="Allow notifications for Alongside on this phone."
-          action={{ label: 'Open Settings', onPress: system.openSettings }}
+          title="Reminders are blocked"
+          message="Allow notifications on this phone."
+          action={{ label: 'Settings', onPress: system.openSettings }}
         />
       )}
       <RowGroup>
