@@ -2082,6 +2082,8 @@ export type TimesheetReviewInput = {
   comment?: string | null;
   /** The status on the coordinator's screen. Any other current status answers 409 */
   expectedStatus?: 'submitted' | 'approved';
+  /** The `submittedAt` on the coordinator's screen. A later submission answers 409 */
+  expectedSubmittedAt?: string | null;
 };
 export type ShiftHistoryEntry = {
   id: string;
