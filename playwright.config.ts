@@ -16,6 +16,7 @@ export default defineConfig({
     ? undefined
     : {
         command: `tsx dev/serve-preview-build.ts ${PREVIEW_PORT}`,
+        cwd: __dirname,
         url: PREVIEW_URL,
         timeout: 600_000,
       },

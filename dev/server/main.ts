@@ -47,6 +47,8 @@ const context = {
   mailer: createSmtpMailer(config),
   photoStorage: createDiskPhotoStorage(path.join(dataDirectory, 'photos')),
 };
+// The demo data is relative to the clock, so a fixed START_TIME gives the same data on every run.
+if (process.env.START_TIME) context.clock.setTime(process.env.START_TIME);
 if (process.env.DEMO_DATA !== 'off') await seedDatabase(context);
 
 const devRouter = createDevRouter(context, smtpReceiver);

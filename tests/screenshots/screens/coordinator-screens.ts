@@ -1,0 +1,140 @@
+import { ROUTES } from '@/constants/routes';
+import { fillField, ID_PLACEHOLDERS as IDS, type ScreenDefinition } from './screen-definition';
+
+const COORDINATOR = { login: 'grace' };
+const LIST = { ...COORDINATOR, query: 'list', emptyLogin: 'new' } as const;
+const RECORD = { ...COORDINATOR, query: 'record' } as const;
+
+export const COORDINATOR_SCREENS: ScreenDefinition[] = [
+  { ...LIST, name: 'home', path: ROUTES.home },
+  { ...LIST, name: 'today', path: ROUTES.homeShifts('today') },
+  {
+    ...LIST,
+    name: 'approvals-requests',
+    path: ROUTES.approvals('requests'),
+    sheets: { reject: [/^Reject\b/] },
+  },
+  {
+    ...LIST,
+    name: 'approvals-timesheets',
+    path: ROUTES.approvals('timesheets'),
+    sheets: {
+      'approve-all': ['Approve all'],
+      report: ['Read the report'],
+      'send-back': ['Send back'],
+    },
+  },
+  {
+    ...LIST,
+    name: 'approvals-leave',
+    path: ROUTES.approvals('leave'),
+    sheets: { reject: [/^Reject\b/] },
+  },
+  { ...LIST, name: 'approvals-incidents', path: ROUTES.approvals('incidents') },
+  { ...COORDINATOR, name: 'broadcast', path: ROUTES.newBroadcast, fieldErrorSteps: ['Send alert'] },
+  {
+    ...LIST,
+    name: 'team-roster',
+    path: ROUTES.teamRoster,
+    sheets: { worker: ['Worker'], status: ['Status'] },
+  },
+  {
+    ...RECORD,
+    name: 'manage-shift',
+    path: ROUTES.manageShift(IDS.laterShift),
+    sheets: { unassign: ['Unassign'], cancel: ['Cancel shift'] },
+  },
+  {
+    ...COORDINATOR,
+    name: 'manage-shift-never-clocked',
+    path: ROUTES.manageShift(IDS.neverClockedShift),
+    sheets: { 'manual-clock': [/^Record/] },
+  },
+  { ...COORDINATOR, name: 'manage-shift-completed', path: ROUTES.manageShift(IDS.approvedShift) },
+  {
+    ...COORDINATOR,
+    name: 'new-shift',
+    path: ROUTES.newShift,
+    sheets: { client: [/^Client, /] },
+    fieldErrorSteps: ['Create shift'],
+  },
+  { ...RECORD, name: 'edit-shift', path: ROUTES.editShift(IDS.laterShift) },
+  {
+    ...RECORD,
+    name: 'find-worker',
+    path: ROUTES.findWorker(IDS.openShift),
+    sheets: { assign: [/^Assign\b/], alert: ['Alert available workers'] },
+  },
+  { ...LIST, name: 'clients', path: ROUTES.clients },
+  {
+    ...RECORD,
+    name: 'client',
+    path: ROUTES.client(IDS.client),
+    sheets: { deactivate: ['Deactivate client'] },
+  },
+  { ...COORDINATOR, name: 'new-client', path: ROUTES.newClient, fieldErrorSteps: ['Save client'] },
+  {
+    ...RECORD,
+    name: 'edit-client',
+    path: ROUTES.editClient(IDS.client),
+    sheets: { photo: ['Add a photo'] },
+    fieldErrorSteps: [fillField('Preferred name', ''), 'Save changes'],
+  },
+  { ...RECORD, name: 'client-timeline', path: ROUTES.clientTimeline(IDS.client) },
+  { ...RECORD, name: 'client-record', path: ROUTES.clientRecord(IDS.client) },
+  { ...LIST, name: 'team', path: ROUTES.team },
+  {
+    ...RECORD,
+    name: 'member',
+    path: ROUTES.teamMember(IDS.worker),
+    sheets: { credential: [/^CPR/], deactivate: ['Deactivate team member'] },
+  },
+  {
+    ...COORDINATOR,
+    name: 'new-member',
+    path: ROUTES.newTeamMember,
+    fieldErrorSteps: ['Add and invite'],
+  },
+  {
+    ...RECORD,
+    name: 'edit-member',
+    path: ROUTES.editTeamMember(IDS.worker),
+    fieldErrorSteps: [fillField('Full name', ''), 'Save changes'],
+  },
+  {
+    ...RECORD,
+    name: 'record-leave',
+    path: ROUTES.recordLeave(IDS.worker),
+    fieldErrorSteps: ['Record leave'],
+  },
+  { ...LIST, name: 'incidents', path: ROUTES.incidents },
+  {
+    ...RECORD,
+    name: 'incident',
+    path: ROUTES.incident(IDS.incident),
+    sheets: { notification: [/^Record /], 'not-reportable': ["This isn't reportable"] },
+  },
+  {
+    ...LIST,
+    name: 'payroll',
+    path: ROUTES.payroll,
+    sheets: { period: [/^Change dates/], worker: [/^Mia Tran/], export: ['Export payroll'] },
+  },
+  {
+    ...COORDINATOR,
+    name: 'records',
+    path: ROUTES.records,
+    sheets: { 'incident-register': [/^Incident register/] },
+  },
+  { ...COORDINATOR, name: 'import-clients', path: ROUTES.importFile('clients') },
+  { ...COORDINATOR, name: 'import-team', path: ROUTES.importFile('users') },
+  {
+    ...COORDINATOR,
+    name: 'organization',
+    path: ROUTES.organization,
+    sheets: { 'time-zone': [/^Time zone/] },
+    fieldErrorSteps: [fillField('Name', ''), 'Save changes'],
+  },
+  { ...COORDINATOR, name: 'coordinator-settings', path: ROUTES.settings },
+  { ...COORDINATOR, name: 'coordinator-menu', path: ROUTES.records, steps: ['Open menu'] },
+];
