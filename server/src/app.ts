@@ -1,4 +1,3 @@
-import compression from 'compression';
 import cors from 'cors';
 import express, { type Express } from 'express';
 import helmet from 'helmet';
@@ -30,7 +29,6 @@ export function createApp(context: AppContext): Express {
     response.setHeader(API_RESPONSE_HEADER, '1');
     next();
   });
-  app.use(compression());
   app.use('/auth', createAuthRateLimit());
 
   mountRoutes(app, routes, context);

@@ -26,8 +26,17 @@ export function definePreparedQuery<Query, Variant extends (string | boolean)[]>
 export function createRowPlaceholders<Table extends SQLiteTable>(
   table: Table,
 ): Record<keyof Table['$inferSelect'], Placeholder> {
-  const entries = Object.keys(getTableColumns(table)).map((name) => [name, sql.placeholder(name)]);
-  return Object.fromEntries(entries);
+  const placeholders = createColumnPlaceholders(Object.keys(getTableColumns(table)));
+  return placeholders as Record<keyof Table['$inferSelect'], Placeholder>;
+}
+
+/** Values in which each of `columnNames` is a placeholder with that name. */
+export function createColumnPlaceholders(columnNames: string[]): Record<string, Placeholder> {
+  return Object.fromEntries(columnNames.map((name) => [name, sql.placeholder(name)]));
+}
+
+export function listDefinedColumnNames(values: object): string[] {
+  return Object.entries(values).flatMap(([name, value]) => (value === undefined ? [] : [name]));
 }
 
 /** A value for every placeholder of `createRowPlaceholders`: the given one, else the default or null. */
@@ -40,4 +49,12 @@ export function fillColumnDefaults(
     values[name] ?? column.default ?? null,
   ]);
   return Object.fromEntries(entries);
+}
+
+/**
+ * The LIMIT of a prepared query. SQLite compiles a statement again on every run when its LIMIT is
+ * a bare parameter, and Drizzle makes a number one too. Drizzle's `limit()` also accepts SQL.
+ */
+export function toRowLimit(rowCount: number | Placeholder): Placeholder {
+  return sql`cast(${rowCount} as integer)` as unknown as Placeholder;
 }

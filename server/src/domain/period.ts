@@ -1,4 +1,4 @@
-import { calculateMinutesBetween, MINUTE_MS, type Instant } from './instant.ts';
+import { MINUTE_MS, type Instant } from './instant.ts';
 
 /** A half-open interval. */
 export interface Period {
@@ -11,13 +11,17 @@ export interface SleepoverTimes {
   sleepoverEnd: Instant | null;
 }
 
+function toEpochMinutes(instant: Instant): number {
+  return Math.floor(Date.parse(instant) / MINUTE_MS);
+}
+
 export function truncateToMinute(instant: Instant): Instant {
-  return new Date(Math.floor(Date.parse(instant) / MINUTE_MS) * MINUTE_MS).toISOString();
+  return new Date(toEpochMinutes(instant) * MINUTE_MS).toISOString();
 }
 
 /** Elapsed minutes after both ends are truncated to the minute; negative when `end` is first. */
 export function calculateDurationMinutes({ start, end }: Period): number {
-  return calculateMinutesBetween(truncateToMinute(start), truncateToMinute(end));
+  return toEpochMinutes(end) - toEpochMinutes(start);
 }
 
 /** The whole minutes that lie inside every one of the periods. */

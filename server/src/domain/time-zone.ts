@@ -30,12 +30,35 @@ function getFormatter(timeZone: string): Intl.DateTimeFormat {
 }
 
 // Hermes on iOS mislabels the output of formatToParts, so the digits are read from format().
-function getOffsetMs(epochMs: number, timeZone: string): number {
+function readOffsetMs(epochMs: number, timeZone: string): number {
   const digitGroups = getFormatter(timeZone).format(epochMs).match(/\d+/g) ?? [];
   const [month = NaN, day, year = NaN, hour = NaN, minute, second] = digitGroups.map(Number);
   // With hour12 off, en-US writes midnight as hour 24.
   const wallClockMs = Date.UTC(year, month - 1, day, hour % 24, minute, second);
   return wallClockMs - Math.floor(epochMs / 1000) * 1000;
+}
+
+const MAX_CACHED_OFFSET_COUNT = 4096;
+const midnightOffsetsMs = new Map<string, number>();
+
+/** The offset at 00:00 UTC on the day that is `dayNumber` days after the epoch. */
+function getMidnightOffsetMs(dayNumber: number, timeZone: string): number {
+  const key = `${dayNumber} ${timeZone}`;
+  let offsetMs = midnightOffsetsMs.get(key);
+  if (offsetMs === undefined) {
+    if (midnightOffsetsMs.size >= MAX_CACHED_OFFSET_COUNT) midnightOffsetsMs.clear();
+    offsetMs = readOffsetMs(dayNumber * DAY_MS, timeZone);
+    midnightOffsetsMs.set(key, offsetMs);
+  }
+  return offsetMs;
+}
+
+// Intl is slow, so it reads a single instant only on a day in which the offset changes.
+function getOffsetMs(epochMs: number, timeZone: string): number {
+  const dayNumber = Math.floor(epochMs / DAY_MS);
+  const offsetMs = getMidnightOffsetMs(dayNumber, timeZone);
+  const isConstant = offsetMs === getMidnightOffsetMs(dayNumber + 1, timeZone);
+  return isConstant ? offsetMs : readOffsetMs(epochMs, timeZone);
 }
 
 export function isValidTimeZone(timeZone: string): boolean {

@@ -1,3 +1,4 @@
+import compression from 'compression';
 import type { Express, Request } from 'express';
 import type { z } from 'zod';
 import type { AppContext, RequestContext } from '../context.ts';
@@ -34,7 +35,9 @@ function parseInput(schema: z.ZodType | undefined, input: unknown): unknown {
 export function mountRoutes(app: Express, routes: Route[], appContext: AppContext): void {
   for (const route of routes) {
     const readBody = createBodyReader(route);
-    app[route.method](route.path, async (request, response) => {
+    // Downloads are compressed as they stream; sendJson compresses the other responses.
+    const middleware = route.response.type === 'file' ? [compression()] : [];
+    app[route.method](route.path, ...middleware, async (request, response) => {
       // The caller is checked first, so that an anonymous request's body is never buffered.
       const context = authorizeRequest(appContext, request, route.access);
       if (readBody) await readBody(request, response);

@@ -5,6 +5,7 @@ import type { AppContext, RequestContext } from '../context.ts';
 import type { Role } from '../domain/enums.ts';
 import type { FileContent, UploadedFile } from '../files.ts';
 import type { CreateResult } from '../services/idempotency.ts';
+import { sendJson } from './json-response.ts';
 
 /** Who may call a route: anyone, any signed-in user, or one role. */
 export type Access = 'public' | 'user' | Role;
@@ -82,7 +83,7 @@ export function defineRoute<RouteAccess extends Access, Params, Query, Body, Res
   return createRoute(
     definition,
     { type: 'json', schema: definition.response, statuses: [200] },
-    (result, response) => response.json(result),
+    (result, response) => sendJson(response, result),
   );
 }
 
@@ -95,7 +96,8 @@ export function defineCreateRoute<RouteAccess extends Access, Params, Query, Bod
   return createRoute(
     definition,
     { type: 'json', schema: definition.response, statuses: [200, 201] },
-    ({ record, isDuplicate }, response) => response.status(isDuplicate ? 200 : 201).json(record),
+    ({ record, isDuplicate }, response) =>
+      sendJson(response.status(isDuplicate ? 200 : 201), record),
   );
 }
 

@@ -8,6 +8,14 @@ import { findShiftListing, type ShiftListing } from '../repositories/shift-listi
 import { findShift, isFormerWorker } from '../repositories/shifts.ts';
 import type { Shift } from '../schemas/shifts.ts';
 
+/** Loads a shift of the organization. It does not check whether the caller may see it. */
+export function requireShift(
+  { database, organization }: RequestContext,
+  shiftId: string,
+): ShiftRow {
+  return requireRecord(findShift(database, organization.id, shiftId));
+}
+
 /** Loads a shift that the caller may see: any for a coordinator; their own or an unfilled one for a worker. */
 export function requireVisibleShift(
   { database, organization, caller }: RequestContext,
@@ -21,21 +29,16 @@ export function requireVisibleShift(
 }
 
 /** Loads a shift of which the caller is the current worker. */
-export function requireOwnShift(
-  { database, organization, caller }: RequestContext,
-  shiftId: string,
-): ShiftRow {
-  const shift = requireRecord(findShift(database, organization.id, shiftId));
-  if (shift.workerId !== caller.id) throw new NotPermittedError();
+export function requireOwnShift(context: RequestContext, shiftId: string): ShiftRow {
+  const shift = requireShift(context, shiftId);
+  if (shift.workerId !== context.caller.id) throw new NotPermittedError();
   return shift;
 }
 
 /** Loads a shift that the caller holds or once held, so that a record queued offline is kept. */
-export function requireHeldShift(
-  { database, organization, caller }: RequestContext,
-  shiftId: string,
-): ShiftRow {
-  const shift = requireRecord(findShift(database, organization.id, shiftId));
+export function requireHeldShift(context: RequestContext, shiftId: string): ShiftRow {
+  const { database, organization, caller } = context;
+  const shift = requireShift(context, shiftId);
   if (
     shift.workerId !== caller.id &&
     !isFormerWorker(database, organization.id, shiftId, caller.id)
@@ -55,7 +58,25 @@ export function canSeeShiftClient(listing: ShiftListing, caller: Caller, now: In
 
 /** Removes from a visible shift what `caller` may not see. Every shift in a response passes through here. */
 export function toShift(listing: ShiftListing, caller: Caller, now: Instant): Shift {
-  const { viewerAssignment, ...shift } = listing;
+  const shift: Shift = {
+    id: listing.id,
+    clientId: listing.clientId,
+    client: listing.client,
+    workerId: listing.workerId,
+    workerName: listing.workerName,
+    start: listing.start,
+    end: listing.end,
+    tasks: listing.tasks,
+    notes: listing.notes,
+    status: listing.status,
+    version: listing.version,
+    sleepoverStart: listing.sleepoverStart,
+    sleepoverEnd: listing.sleepoverEnd,
+    seriesId: listing.seriesId,
+    clockInAt: listing.clockInAt,
+    clockOutAt: listing.clockOutAt,
+    ownRequestId: listing.ownRequestId,
+  };
   // A worker never learns that somebody else has requested a shift.
   if (caller.role === 'worker' && shift.status === 'requested' && !shift.ownRequestId) {
     shift.status = 'open';
@@ -76,14 +97,6 @@ export function toShift(listing: ShiftListing, caller: Caller, now: Instant): Sh
       photoUrl: null,
     },
   };
-}
-
-/** Loads a shift of the organization. It does not check whether the caller may see it. */
-export function requireShift(
-  { database, organization }: RequestContext,
-  shiftId: string,
-): ShiftRow {
-  return requireRecord(findShift(database, organization.id, shiftId));
 }
 
 /** Loads a visible shift in the form of a response. */

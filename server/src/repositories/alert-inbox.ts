@@ -1,11 +1,12 @@
 import { and, count, eq, isNull, sql } from 'drizzle-orm';
 import type { Database } from '../database/connection.ts';
-import { definePreparedQuery } from '../database/prepared-query.ts';
+import { definePreparedQuery, toRowLimit } from '../database/prepared-query.ts';
+import { prepareRowReader } from '../database/row-reader.ts';
 import { alerts } from '../database/schema/alerts.ts';
 import type { Instant } from '../domain/instant.ts';
 import type { Alert } from '../schemas/alerts.ts';
 import type { PageRequest } from '../schemas/pagination.ts';
-import { defineKeyset } from './keyset.ts';
+import { CURSOR_PLACEHOLDERS, defineKeyset } from './keyset.ts';
 
 const newestFirst = defineKeyset(alerts.createdAt, alerts.id, 'desc');
 
@@ -28,16 +29,17 @@ const isUserAlert = and(
 const isUnreadUserAlert = and(isUserAlert, isNull(alerts.readAt));
 
 const getListQuery = definePreparedQuery((database, isUnreadOnly: boolean, hasCursor: boolean) => {
-  const isAfterCursor = sql`(${alerts.createdAt}, ${alerts.id}) < (${sql.placeholder('sortValue')}, ${sql.placeholder('id')})`;
-  return database
-    .select(ALERT_COLUMNS)
-    .from(alerts)
-    .where(
-      and(isUnreadOnly ? isUnreadUserAlert : isUserAlert, hasCursor ? isAfterCursor : undefined),
-    )
-    .orderBy(...newestFirst.orderBy)
-    .limit(sql.placeholder('rowCount'))
-    .prepare();
+  const isAfterCursor = newestFirst.isAfter(CURSOR_PLACEHOLDERS);
+  return prepareRowReader(
+    database
+      .select(ALERT_COLUMNS)
+      .from(alerts)
+      .where(
+        and(isUnreadOnly ? isUnreadUserAlert : isUserAlert, hasCursor ? isAfterCursor : undefined),
+      )
+      .orderBy(...newestFirst.orderBy)
+      .limit(toRowLimit(sql.placeholder('rowCount'))),
+  );
 });
 
 const getUnreadCountQuery = definePreparedQuery((database) =>

@@ -1,6 +1,7 @@
 import type { Database } from '../database/connection.ts';
 import { createRowPlaceholders, definePreparedQuery } from '../database/prepared-query.ts';
 import { alerts, type AlertRow } from '../database/schema/alerts.ts';
+import { extendObject } from '../domain/extend-object.ts';
 
 const getInsertQuery = definePreparedQuery((database) =>
   database.insert(alerts).values(createRowPlaceholders(alerts)).onConflictDoNothing().prepare(),
@@ -12,5 +13,5 @@ export function insertAlert(
   orgId: string,
   alert: Omit<AlertRow, 'orgId'>,
 ): boolean {
-  return getInsertQuery(database).run({ ...alert, orgId }).changes > 0;
+  return getInsertQuery(database).run(extendObject(alert, { orgId })).changes > 0;
 }

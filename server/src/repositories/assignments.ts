@@ -1,5 +1,6 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Database } from '../database/connection.ts';
+import { definePreparedQuery } from '../database/prepared-query.ts';
 import { assignments, type AssignmentRow } from '../database/schema/clients.ts';
 import type { Instant } from '../domain/instant.ts';
 
@@ -8,22 +9,26 @@ export interface AssignmentKey {
   clientId: string;
 }
 
+const getFindQuery = definePreparedQuery((database) =>
+  database
+    .select()
+    .from(assignments)
+    .where(
+      and(
+        eq(assignments.orgId, sql.placeholder('orgId')),
+        eq(assignments.workerId, sql.placeholder('workerId')),
+        eq(assignments.clientId, sql.placeholder('clientId')),
+      ),
+    )
+    .prepare(),
+);
+
 export function findAssignment(
   database: Database,
   orgId: string,
   { workerId, clientId }: AssignmentKey,
 ): AssignmentRow | undefined {
-  return database
-    .select()
-    .from(assignments)
-    .where(
-      and(
-        eq(assignments.orgId, orgId),
-        eq(assignments.workerId, workerId),
-        eq(assignments.clientId, clientId),
-      ),
-    )
-    .get();
+  return getFindQuery(database).get({ orgId, workerId, clientId });
 }
 
 /** Creates the assignment, or restarts one that has ended. */

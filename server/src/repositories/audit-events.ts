@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm';
 import type { Database } from '../database/connection.ts';
 import { createRowPlaceholders, definePreparedQuery } from '../database/prepared-query.ts';
 import { auditEvents, type AuditEventRow } from '../database/schema/audit-events.ts';
+import { extendObject } from '../domain/extend-object.ts';
 
 const getInsertQuery = definePreparedQuery((database) =>
   database
@@ -15,5 +16,5 @@ export function insertAuditEvent(
   orgId: string,
   event: Omit<AuditEventRow, 'id' | 'orgId'>,
 ): void {
-  getInsertQuery(database).run({ ...event, orgId });
+  getInsertQuery(database).run(extendObject(event, { orgId }));
 }

@@ -13,3 +13,14 @@ export function matchOrganization(orgIdColumn: SQLiteColumn): SQL {
 export function matchIds(orgIdColumn: SQLiteColumn, idColumn: SQLiteColumn): SQL {
   return sql`${matchOrganization(orgIdColumn)} and ${idColumn} in (select value from json_each(${sql.placeholder('ids')}))`;
 }
+
+/**
+ * Compares with a constant in the SQL text. With a bound value, SQLite compiles the statement again
+ * on every run to test whether a partial index on `column` applies.
+ */
+export function matchConstant<Column extends SQLiteColumn>(
+  column: Column,
+  value: Column['_']['data'],
+): SQL {
+  return sql`${column} = ${value}`.inlineParams();
+}

@@ -1,6 +1,6 @@
 import { and, desc, eq, sql } from 'drizzle-orm';
 import type { Database } from '../database/connection.ts';
-import { definePreparedQuery } from '../database/prepared-query.ts';
+import { definePreparedQuery, toRowLimit } from '../database/prepared-query.ts';
 import { reports } from '../database/schema/reports.ts';
 import { users } from '../database/schema/users.ts';
 import type { Handover } from '../schemas/reports.ts';
@@ -26,7 +26,7 @@ const getListQuery = definePreparedQuery((database) =>
       ),
     )
     .orderBy(desc(reports.submittedAt), desc(reports.id))
-    .limit(LATEST_HANDOVER_COUNT)
+    .limit(toRowLimit(LATEST_HANDOVER_COUNT))
     .prepare(),
 );
 

@@ -15,11 +15,13 @@ import {
   type SQL,
 } from 'drizzle-orm';
 import type { Database } from '../database/connection.ts';
-import { definePreparedQuery } from '../database/prepared-query.ts';
+import { definePreparedQuery, toRowLimit } from '../database/prepared-query.ts';
+import { prepareRowReader } from '../database/row-reader.ts';
 import { shifts } from '../database/schema/shifts.ts';
 import type { Instant } from '../domain/instant.ts';
 import type { CoordinatorHome, HomeShiftGroup } from '../schemas/home.ts';
 import type { PageRequest } from '../schemas/pagination.ts';
+import { matchConstant } from './conditions.ts';
 import { getEarliestOverlappingStart, isUnfilledShift } from './roster.ts';
 import { selectShiftListings, type ShiftListing } from './shift-listings.ts';
 
@@ -61,8 +63,11 @@ function toParameters(orgId: string, bounds: HomeTimeBounds): Record<string, str
 
 const isOrganizationShift = eq(shifts.orgId, sql.placeholder('orgId'));
 const isOnShift = and(isNotNull(shifts.clockInAt), isNull(shifts.clockOutAt));
-const isLate = and(eq(shifts.status, 'assigned'), lte(shifts.start, getBound('clockInCutoff')));
-const isFinished = or(eq(shifts.status, 'completed'), isNotNull(shifts.clockOutAt));
+const isLate = and(
+  matchConstant(shifts.status, 'assigned'),
+  lte(shifts.start, getBound('clockInCutoff')),
+);
+const isFinished = or(matchConstant(shifts.status, 'completed'), isNotNull(shifts.clockOutAt));
 
 // A shift that was cancelled after its clock-in is still worked, so it counts.
 const isToday = and(
@@ -94,11 +99,14 @@ const getListQuery = definePreparedQuery((database, group: HomeShiftGroup, hasCu
   // The unary plus stops SQLite from walking the whole history in start order to avoid a sort.
   const start = sql`+${shifts.start}`;
   const isAfterCursor = sql`(${start}, ${shifts.id}) ${sql.raw(isNewestFirst ? '<' : '>')} (${sql.placeholder('sortValue')}, ${sql.placeholder('id')})`;
-  return selectShiftListings(database)
-    .where(and(isOrganizationShift, GROUP_CONDITIONS[group], hasCursor ? isAfterCursor : undefined))
-    .orderBy(...[start, shifts.id].map(isNewestFirst ? desc : asc))
-    .limit(sql.placeholder('rowCount'))
-    .prepare();
+  return prepareRowReader(
+    selectShiftListings(database)
+      .where(
+        and(isOrganizationShift, GROUP_CONDITIONS[group], hasCursor ? isAfterCursor : undefined),
+      )
+      .orderBy(...[start, shifts.id].map(isNewestFirst ? desc : asc))
+      .limit(toRowLimit(sql.placeholder('rowCount'))),
+  );
 });
 
 const getCountQuery = definePreparedQuery((database, group: HomeShiftGroup) =>

@@ -1,7 +1,7 @@
 import { and, count, desc, eq, inArray, isNotNull, or, sql, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 import type { Database } from '../database/connection.ts';
-import { definePreparedQuery } from '../database/prepared-query.ts';
+import { definePreparedQuery, toRowLimit } from '../database/prepared-query.ts';
 import { clients } from '../database/schema/clients.ts';
 import { incidents } from '../database/schema/incidents.ts';
 import { leaveApplications } from '../database/schema/leave.ts';
@@ -10,6 +10,7 @@ import { shifts } from '../database/schema/shifts.ts';
 import { timesheets } from '../database/schema/timesheets.ts';
 import { users } from '../database/schema/users.ts';
 import type { CoordinatorHome } from '../schemas/home.ts';
+import { matchConstant } from './conditions.ts';
 
 type OrganizationTable = SQLiteTable & { orgId: SQLiteColumn };
 
@@ -39,10 +40,10 @@ const getQueries = definePreparedQuery((database) => {
       .select({ orgId: table.orgId })
       .from(table)
       .where(matchOrganization(table, condition))
-      .limit(1)
+      .limit(toRowLimit(1))
       .prepare();
   return {
-    requestCount: prepareCount(shiftRequests, eq(shiftRequests.status, 'pending')),
+    requestCount: prepareCount(shiftRequests, matchConstant(shiftRequests.status, 'pending')),
     timesheetCount: prepareCount(timesheets, eq(timesheets.status, 'submitted')),
     leaveCount: prepareCount(leaveApplications, eq(leaveApplications.status, 'pending')),
     incidentCount: prepareCount(incidents, isOpenIncident),
@@ -66,7 +67,7 @@ const getQueries = definePreparedQuery((database) => {
       .leftJoin(clients, eq(clients.id, incidents.clientId))
       .where(matchOrganization(incidents, isSeriousOpenIncident))
       .orderBy(sql`${incidents.nextNotificationDueAt} nulls last`, desc(incidents.occurredAt))
-      .limit(sql.placeholder('limit'))
+      .limit(toRowLimit(sql.placeholder('limit')))
       .prepare(),
   };
 });

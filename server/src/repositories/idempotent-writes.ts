@@ -2,6 +2,7 @@ import { and, eq, sql } from 'drizzle-orm';
 import type { Database } from '../database/connection.ts';
 import { createRowPlaceholders, definePreparedQuery } from '../database/prepared-query.ts';
 import { idempotentWrites } from '../database/schema/idempotent-writes.ts';
+import { extendObject } from '../domain/extend-object.ts';
 
 export interface IdempotencyKey {
   userId: string;
@@ -33,7 +34,7 @@ export function findStoredResponse(
   orgId: string,
   key: IdempotencyKey,
 ): unknown {
-  return getFindQuery(database).get({ ...key, orgId })?.response;
+  return getFindQuery(database).get(extendObject(key, { orgId }))?.response;
 }
 
 export function insertStoredResponse(
@@ -42,5 +43,5 @@ export function insertStoredResponse(
   key: IdempotencyKey,
   response: unknown,
 ): void {
-  getInsertQuery(database).run({ ...key, orgId, response });
+  getInsertQuery(database).run(extendObject(key, { orgId, response }));
 }

@@ -59,6 +59,8 @@ export function listRegisteredIncidents(
     .limit(limit)
     .all();
 
+  if (rows.length === 0) return [];
+
   const incidentIds = rows.map((row) => row.id);
   const notifications = database
     .select()

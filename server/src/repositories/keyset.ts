@@ -2,9 +2,15 @@ import { asc, desc, sql, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import type { Cursor } from '../schemas/pagination.ts';
 
+/** The cursor of a prepared query, whose values come from spreading a `Cursor` into its parameters. */
+export const CURSOR_PLACEHOLDERS = {
+  sortValue: sql.placeholder('sortValue'),
+  id: sql.placeholder('id'),
+};
+
 interface Keyset {
   /** Selects the rows after `cursor`; undefined on the first page. */
-  isAfter(cursor: Cursor | undefined): SQL | undefined;
+  isAfter(cursor: Cursor | typeof CURSOR_PLACEHOLDERS | undefined): SQL | undefined;
   orderBy: SQL[];
 }
 

@@ -4,7 +4,6 @@ import { definePreparedQuery } from '../database/prepared-query.ts';
 import { shifts } from '../database/schema/shifts.ts';
 import type { Instant } from '../domain/instant.ts';
 import type { Interval } from '../domain/shift-calendar.ts';
-import { selectShiftListings, type ShiftListing } from './shift-listings.ts';
 
 interface WorkerInterval extends Interval {
   workerId: string;
@@ -30,18 +29,6 @@ const getIdQuery = definePreparedQuery((database) =>
     .prepare(),
 );
 
-const getListingQuery = definePreparedQuery((database) =>
-  selectShiftListings(database)
-    .where(
-      and(
-        sql`+${shifts.orgId} = ${sql.placeholder('orgId')}`,
-        sql`${shifts.id} in (select value from json_each(${sql.placeholder('shiftIds')}))`,
-      ),
-    )
-    .orderBy(shifts.start, shifts.id)
-    .prepare(),
-);
-
 /** For each of `intervals`, its worker's assigned shifts that overlap it and start after `now`. */
 export function listUnstartedShiftIds(
   database: Database,
@@ -53,13 +40,4 @@ export function listUnstartedShiftIds(
   const rows = getIdQuery(database).all({ orgId, now, intervals: JSON.stringify(intervals) });
   for (const { intervalIndex, shiftId } of rows) shiftIdLists[intervalIndex]?.push(shiftId);
   return shiftIdLists;
-}
-
-export function listShiftListingsById(
-  database: Database,
-  orgId: string,
-  shiftIds: string[],
-  viewerId: string,
-): ShiftListing[] {
-  return getListingQuery(database).all({ orgId, viewerId, shiftIds: JSON.stringify(shiftIds) });
 }

@@ -1,6 +1,8 @@
-import { and, eq, getTableColumns, gte, inArray, isNotNull, lte, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, gte, isNotNull, lte, sql, type Placeholder } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 import type { Database } from '../database/connection.ts';
+import { definePreparedQuery } from '../database/prepared-query.ts';
+import { prepareRowReader } from '../database/row-reader.ts';
 import { leaveApplications, type LeaveApplicationRow } from '../database/schema/leave.ts';
 import { users } from '../database/schema/users.ts';
 import type { LeaveDates } from '../domain/leave.ts';
@@ -34,7 +36,7 @@ function selectLeaveListings(database: Database) {
     .leftJoin(reviewers, eq(reviewers.id, leaveApplications.reviewerId));
 }
 
-function matchOwner(orgId: string, workerId: string | undefined) {
+function matchOwner(orgId: string | Placeholder, workerId: string | Placeholder | undefined) {
   if (workerId === undefined) return eq(leaveApplications.orgId, orgId);
   // The unary plus keeps SQLite on the worker's index.
   return and(sql`+${leaveApplications.orgId} = ${orgId}`, eq(leaveApplications.workerId, workerId));
@@ -100,32 +102,43 @@ export function listLeaveListings(
   return toPage(rows, limit, (row) => row[field] ?? '');
 }
 
+const getAbsenceQuery = definePreparedQuery((database, hasWorker: boolean) =>
+  prepareRowReader(
+    database
+      .select({
+        id: leaveApplications.id,
+        workerId: leaveApplications.workerId,
+        workerName: users.name,
+        startDate: leaveApplications.startDate,
+        endDate: leaveApplications.endDate,
+        partialDay: leaveApplications.partialDay,
+        status: leaveApplications.status,
+      })
+      .from(leaveApplications)
+      .innerJoin(users, eq(users.id, leaveApplications.workerId))
+      .where(
+        and(
+          matchOwner(sql.placeholder('orgId'), hasWorker ? sql.placeholder('workerId') : undefined),
+          // The literal values let SQLite use the partial index leave_absences.
+          sql`${leaveApplications.status} in ('pending', 'approved')`,
+          gte(leaveApplications.endDate, sql.placeholder('startDate')),
+          lte(leaveApplications.startDate, sql.placeholder('endDate')),
+        ),
+      )
+      .orderBy(leaveApplications.startDate, leaveApplications.id),
+  ),
+);
+
 /** The pending and approved leave that overlaps the dates, for one worker or for all. */
 export function listAbsences(
   database: Database,
   orgId: string,
   { startDate, endDate, workerId }: LeaveDates & { workerId?: string },
 ): Absence[] {
-  return database
-    .select({
-      id: leaveApplications.id,
-      workerId: leaveApplications.workerId,
-      workerName: users.name,
-      startDate: leaveApplications.startDate,
-      endDate: leaveApplications.endDate,
-      partialDay: leaveApplications.partialDay,
-      status: leaveApplications.status,
-    })
-    .from(leaveApplications)
-    .innerJoin(users, eq(users.id, leaveApplications.workerId))
-    .where(
-      and(
-        matchOwner(orgId, workerId),
-        inArray(leaveApplications.status, ['pending', 'approved']),
-        gte(leaveApplications.endDate, startDate),
-        lte(leaveApplications.startDate, endDate),
-      ),
-    )
-    .orderBy(leaveApplications.startDate, leaveApplications.id)
-    .all();
+  return getAbsenceQuery(database, workerId !== undefined).all({
+    orgId,
+    workerId,
+    startDate,
+    endDate,
+  });
 }

@@ -1,6 +1,7 @@
-import { and, eq, inArray, isNotNull, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, inArray, isNotNull, sql } from 'drizzle-orm';
 import type { Database } from '../database/connection.ts';
 import { createRowPlaceholders, definePreparedQuery } from '../database/prepared-query.ts';
+import { prepareRowReader } from '../database/row-reader.ts';
 import {
   exportedTimesheets,
   payrollExports,
@@ -8,6 +9,7 @@ import {
   type PayrollExportRow,
 } from '../database/schema/payroll-exports.ts';
 import { users } from '../database/schema/users.ts';
+import { extendObject } from '../domain/extend-object.ts';
 import type { Instant } from '../domain/instant.ts';
 import type { PageRequest } from '../schemas/pagination.ts';
 import type { PayrollExport, PayrollTotals } from '../schemas/payroll.ts';
@@ -104,20 +106,24 @@ export function insertExportedVersion(
 }
 
 const getVersionsQuery = definePreparedQuery((database) =>
-  database
-    .select({ version: exportedTimesheets, exportedAt: payrollExports.createdAt })
-    .from(exportedTimesheets)
-    .crossJoin(payrollExports)
-    .where(
-      and(
-        sql`${exportedTimesheets.timesheetId} in (select value from json_each(${sql.placeholder('timesheetIdsJson')}))`,
-        eq(exportedTimesheets.orgId, sql.placeholder('orgId')),
-        eq(payrollExports.id, exportedTimesheets.exportId),
-        isCompleted,
-      ),
-    )
-    .orderBy(exportedTimesheets.id)
-    .prepare(),
+  prepareRowReader(
+    database
+      .select({
+        version: getTableColumns(exportedTimesheets),
+        exportedAt: payrollExports.createdAt,
+      })
+      .from(exportedTimesheets)
+      .crossJoin(payrollExports)
+      .where(
+        and(
+          sql`${exportedTimesheets.timesheetId} in (select value from json_each(${sql.placeholder('timesheetIdsJson')}))`,
+          eq(exportedTimesheets.orgId, sql.placeholder('orgId')),
+          eq(payrollExports.id, exportedTimesheets.exportId),
+          isCompleted,
+        ),
+      )
+      .orderBy(exportedTimesheets.id),
+  ),
 );
 
 /** For each of `timesheetIds` that a completed export has listed, the version listed last. */
@@ -129,7 +135,10 @@ export function findLastExportedVersions(
   const timesheetIdsJson = JSON.stringify(timesheetIds);
   const rows = getVersionsQuery(database).all({ orgId, timesheetIdsJson });
   return new Map(
-    rows.map(({ version, exportedAt }) => [version.timesheetId, { ...version, exportedAt }]),
+    rows.map(({ version, exportedAt }) => [
+      version.timesheetId,
+      extendObject(version, { exportedAt }),
+    ]),
   );
 }
 
@@ -139,6 +148,7 @@ export function listMarkedTimesheetIds(
   orgId: string,
   exportIds: string[],
 ): string[] {
+  if (exportIds.length === 0) return [];
   return database
     .select({ timesheetId: exportedTimesheets.timesheetId })
     .from(exportedTimesheets)

@@ -14,7 +14,8 @@ import {
   type SQL,
 } from 'drizzle-orm';
 import type { Database } from '../database/connection.ts';
-import { definePreparedQuery } from '../database/prepared-query.ts';
+import { definePreparedQuery, toRowLimit } from '../database/prepared-query.ts';
+import { prepareRowReader } from '../database/row-reader.ts';
 import { clients } from '../database/schema/clients.ts';
 import { exportedTimesheets, payrollExports } from '../database/schema/payroll-exports.ts';
 import { shifts, type ShiftRow } from '../database/schema/shifts.ts';
@@ -23,8 +24,7 @@ import { users } from '../database/schema/users.ts';
 import type { Instant } from '../domain/instant.ts';
 import type { InstantRange } from '../domain/local-date-range.ts';
 import type { PageRequest } from '../schemas/pagination.ts';
-import { isInRemainingRange } from './instant-range.ts';
-import { defineKeyset } from './keyset.ts';
+import { CURSOR_PLACEHOLDERS, defineKeyset } from './keyset.ts';
 
 const payColumns = {
   start: timesheets.start,
@@ -87,16 +87,16 @@ function selectApprovedTimesheets(database: Database, condition: SQL | undefined
 // A long export runs this thousands of times, and each unprepared statement holds native memory
 // until it is garbage collected.
 const getApprovedPageQuery = definePreparedQuery((database) =>
-  selectApprovedTimesheets(
-    database,
-    and(
-      eq(timesheets.orgId, sql.placeholder('orgId')),
-      sql`(${timesheets.shiftStart}, ${timesheets.id}) > (${sql.placeholder('sortValue')}, ${sql.placeholder('id')})`,
-      lt(timesheets.shiftStart, sql.placeholder('end')),
-    ),
-  )
-    .limit(sql.placeholder('limit'))
-    .prepare(),
+  prepareRowReader(
+    selectApprovedTimesheets(
+      database,
+      and(
+        eq(timesheets.orgId, sql.placeholder('orgId')),
+        payOrder.isAfter(CURSOR_PLACEHOLDERS),
+        lt(timesheets.shiftStart, sql.placeholder('end')),
+      ),
+    ).limit(toRowLimit(sql.placeholder('limit'))),
+  ),
 );
 
 /** The approved timesheets of shifts that start in `range`, earliest shift first. */
@@ -147,6 +147,38 @@ export function listReviewedTimesheets(
     .all();
 }
 
+const getUnapprovedPageQuery = definePreparedQuery((database) =>
+  prepareRowReader(
+    database
+      .select({
+        ...workerColumns,
+        id: shifts.id,
+        start: shifts.start,
+        end: shifts.end,
+        clockOutAt: shifts.clockOutAt,
+        isWorkerActive: users.active,
+        clientName: clients.preferredName,
+        timesheetId: timesheets.id,
+        timesheetStatus: timesheets.status,
+      })
+      .from(shifts)
+      .innerJoin(users, eq(users.id, shifts.workerId))
+      .innerJoin(clients, eq(clients.id, shifts.clientId))
+      .leftJoin(timesheets, eq(timesheets.shiftId, shifts.id))
+      .where(
+        and(
+          eq(shifts.orgId, sql.placeholder('orgId')),
+          earliestShiftFirst.isAfter(CURSOR_PLACEHOLDERS),
+          lt(shifts.start, sql.placeholder('end')),
+          or(ne(shifts.status, 'cancelled'), isNotNull(shifts.clockInAt)),
+          or(isNull(timesheets.id), ne(timesheets.status, 'approved')),
+        ),
+      )
+      .orderBy(...earliestShiftFirst.orderBy)
+      .limit(toRowLimit(sql.placeholder('limit'))),
+  ),
+);
+
 /** Shifts that start in `range` and are payable, but have no approved timesheet. */
 export function listUnapprovedShifts(
   database: Database,
@@ -154,34 +186,8 @@ export function listUnapprovedShifts(
   range: Required<InstantRange>,
   { cursor, limit }: PageRequest,
 ): UnapprovedShift[] {
-  return database
-    .select({
-      ...workerColumns,
-      id: shifts.id,
-      start: shifts.start,
-      end: shifts.end,
-      clockOutAt: shifts.clockOutAt,
-      isWorkerActive: users.active,
-      clientName: clients.preferredName,
-      timesheetId: timesheets.id,
-      timesheetStatus: timesheets.status,
-    })
-    .from(shifts)
-    .innerJoin(users, eq(users.id, shifts.workerId))
-    .innerJoin(clients, eq(clients.id, shifts.clientId))
-    .leftJoin(timesheets, eq(timesheets.shiftId, shifts.id))
-    .where(
-      and(
-        eq(shifts.orgId, orgId),
-        isInRemainingRange(shifts.start, range, cursor),
-        earliestShiftFirst.isAfter(cursor),
-        or(ne(shifts.status, 'cancelled'), isNotNull(shifts.clockInAt)),
-        or(isNull(timesheets.id), ne(timesheets.status, 'approved')),
-      ),
-    )
-    .orderBy(...earliestShiftFirst.orderBy)
-    .limit(limit)
-    .all();
+  const after = cursor ?? { sortValue: range.from, id: '' };
+  return getUnapprovedPageQuery(database).all({ ...after, orgId, end: range.to, limit });
 }
 
 /** Counts exported timesheets of shifts before `end` that were sent back and await approval again. */

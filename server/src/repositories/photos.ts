@@ -1,11 +1,22 @@
-import { and, count, eq, inArray } from 'drizzle-orm';
+import { and, count, eq } from 'drizzle-orm';
 import type { Database } from '../database/connection.ts';
-import { clients } from '../database/schema/clients.ts';
+import { definePreparedQuery } from '../database/prepared-query.ts';
 import { photos, type PhotoRow } from '../database/schema/photos.ts';
+import { extendObject } from '../domain/extend-object.ts';
+import { matchIds } from './conditions.ts';
 
 export function getPhotoUrl(photoId: string): string {
   return `/photos/${photoId}`;
 }
+
+const getByParentIdQuery = definePreparedQuery((database) =>
+  database
+    .select({ id: photos.id, parentId: photos.parentId })
+    .from(photos)
+    .where(matchIds(photos.orgId, photos.parentId))
+    .orderBy(photos.parentId, photos.id)
+    .prepare(),
+);
 
 /** Adds `photoUrls`, in upload order, to each of `records`, with one query. */
 export function attachPhotoUrls<Row extends { id: string }>(
@@ -14,26 +25,15 @@ export function attachPhotoUrls<Row extends { id: string }>(
   records: Row[],
 ): (Row & { photoUrls: string[] })[] {
   if (records.length === 0) return [];
-  const photoRows = database
-    .select({ id: photos.id, parentId: photos.parentId })
-    .from(photos)
-    .where(
-      and(
-        eq(photos.orgId, orgId),
-        inArray(
-          photos.parentId,
-          records.map(({ id }) => id),
-        ),
-      ),
-    )
-    .orderBy(photos.parentId, photos.id)
-    .all();
-  return records.map((record) => ({
-    ...record,
-    photoUrls: photoRows
-      .filter(({ parentId }) => parentId === record.id)
-      .map(({ id }) => getPhotoUrl(id)),
-  }));
+  const ids = JSON.stringify(records.map(({ id }) => id));
+  const photoRows = getByParentIdQuery(database).all({ orgId, ids });
+  return records.map((record) =>
+    extendObject(record, {
+      photoUrls: photoRows
+        .filter(({ parentId }) => parentId === record.id)
+        .map(({ id }) => getPhotoUrl(id)),
+    }),
+  );
 }
 
 export function insertPhoto(
@@ -68,15 +68,10 @@ export function countPhotos(database: Database, orgId: string, parentId: string)
   return row?.photoCount ?? 0;
 }
 
-export function updateClientPhotoUrl(
-  database: Database,
-  orgId: string,
-  clientId: string,
-  photoUrl: string,
-): void {
-  database
-    .update(clients)
-    .set({ photoUrl })
-    .where(and(eq(clients.orgId, orgId), eq(clients.id, clientId)))
-    .run();
+/** Start-up checks the pending files of every organization, so this query takes no orgId. */
+export function hasPhoto(database: Database, photoId: string): boolean {
+  return (
+    database.select({ id: photos.id }).from(photos).where(eq(photos.id, photoId)).get() !==
+    undefined
+  );
 }

@@ -2,6 +2,7 @@ import { desc, eq, lte, sql } from 'drizzle-orm';
 import type { Database } from '../database/connection.ts';
 import { createRowPlaceholders, definePreparedQuery } from '../database/prepared-query.ts';
 import { queuedEmails, type QueuedEmailRow } from '../database/schema/queued-emails.ts';
+import { extendObject } from '../domain/extend-object.ts';
 import type { Instant } from '../domain/instant.ts';
 
 const getInsertQuery = definePreparedQuery((database) =>
@@ -16,7 +17,7 @@ export function insertQueuedEmail(
   orgId: string,
   email: Omit<QueuedEmailRow, 'id' | 'orgId'>,
 ): void {
-  getInsertQuery(database).run({ ...email, orgId });
+  getInsertQuery(database).run(extendObject(email, { orgId }));
 }
 
 // The sending job serves every organization, so the queries below take no orgId.

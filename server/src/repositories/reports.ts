@@ -1,6 +1,7 @@
-import { getTableColumns } from 'drizzle-orm';
+import { and, eq, getTableColumns } from 'drizzle-orm';
 import type { Database } from '../database/connection.ts';
 import { definePreparedQuery } from '../database/prepared-query.ts';
+import { prepareRowReader } from '../database/row-reader.ts';
 import { reports, type ReportRow } from '../database/schema/reports.ts';
 import type { Report } from '../schemas/reports.ts';
 import { matchIds } from './conditions.ts';
@@ -8,11 +9,9 @@ import { matchIds } from './conditions.ts';
 const { orgId: orgIdColumn, clientId, ...reportColumns } = getTableColumns(reports);
 
 const getListQuery = definePreparedQuery((database) =>
-  database
-    .select(reportColumns)
-    .from(reports)
-    .where(matchIds(orgIdColumn, reports.shiftId))
-    .prepare(),
+  prepareRowReader(
+    database.select(reportColumns).from(reports).where(matchIds(orgIdColumn, reports.shiftId)),
+  ),
 );
 
 export function listReportsByShiftId(
@@ -21,6 +20,24 @@ export function listReportsByShiftId(
   shiftIds: string[],
 ): Report[] {
   return getListQuery(database).all({ orgId, ids: JSON.stringify(shiftIds) });
+}
+
+const getSubmittedShiftIdsQuery = definePreparedQuery((database) =>
+  database
+    .select({ shiftId: reports.shiftId })
+    .from(reports)
+    .where(and(matchIds(orgIdColumn, reports.shiftId), eq(reports.status, 'submitted')))
+    .prepare(),
+);
+
+/** Those of `shiftIds` that have a submitted report. */
+export function listReportedShiftIds(
+  database: Database,
+  orgId: string,
+  shiftIds: string[],
+): string[] {
+  const rows = getSubmittedShiftIdsQuery(database).all({ orgId, ids: JSON.stringify(shiftIds) });
+  return rows.map(({ shiftId }) => shiftId);
 }
 
 export function findShiftReport(

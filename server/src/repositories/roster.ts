@@ -1,8 +1,10 @@
 import { and, desc, eq, gt, gte, lt, lte, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../database/connection.ts';
-import { definePreparedQuery } from '../database/prepared-query.ts';
+import { definePreparedQuery, toRowLimit } from '../database/prepared-query.ts';
+import { prepareRowReader } from '../database/row-reader.ts';
 import { shifts } from '../database/schema/shifts.ts';
 import type { ShiftStatus } from '../domain/enums.ts';
+import { extendObject } from '../domain/extend-object.ts';
 import { addMinutes, type Instant } from '../domain/instant.ts';
 import { MAX_SHIFT_HOURS } from '../domain/limits.ts';
 import type { PageRequest } from '../schemas/pagination.ts';
@@ -42,11 +44,12 @@ const getRosterQueries = definePreparedQuery((database, ...filterNames: FilterNa
   const to = sql.placeholder('to');
   const isAfterCursor = sql`(${shifts.start}, ${shifts.id}) > (${sql.placeholder('afterStart')}, ${sql.placeholder('afterId')})`;
   return {
-    page: selectShiftListings(database)
-      .where(matchFilters(filterNames, isAfterCursor, lt(shifts.start, to), gt(shifts.end, from)))
-      .orderBy(shifts.start, shifts.id)
-      .limit(sql.placeholder('rowCount'))
-      .prepare(),
+    page: prepareRowReader(
+      selectShiftListings(database)
+        .where(matchFilters(filterNames, isAfterCursor, lt(shifts.start, to), gt(shifts.end, from)))
+        .orderBy(shifts.start, shifts.id)
+        .limit(toRowLimit(sql.placeholder('rowCount'))),
+    ),
     previous: database
       .select({ start: shifts.start })
       .from(shifts)
@@ -82,14 +85,13 @@ export function readRoster(
   { cursor, limit }: PageRequest,
 ): RosterRows {
   const queries = getRosterQueries(database, ...FILTER_NAMES.filter((name) => filter[name]));
-  const parameters = {
-    ...filter,
+  const parameters = extendObject(filter, {
     orgId,
     viewerId,
     afterStart: cursor?.sortValue ?? getEarliestOverlappingStart(filter.from),
     afterId: cursor?.id ?? '',
     rowCount: limit + 1,
-  };
+  });
   return {
     listings: queries.page.all(parameters),
     previousShiftStart: queries.previous.get(parameters)?.start ?? null,

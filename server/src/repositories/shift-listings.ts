@@ -1,12 +1,14 @@
 import { and, eq, sql } from 'drizzle-orm';
 import type { Database } from '../database/connection.ts';
 import { definePreparedQuery } from '../database/prepared-query.ts';
+import { prepareRowReader } from '../database/row-reader.ts';
 import { assignments, clients } from '../database/schema/clients.ts';
 import { shiftRequests } from '../database/schema/shift-requests.ts';
 import { shifts } from '../database/schema/shifts.ts';
 import { users } from '../database/schema/users.ts';
 import type { AssignmentPeriod } from '../domain/client-access.ts';
 import type { Shift } from '../schemas/shifts.ts';
+import { matchIds } from './conditions.ts';
 
 /** An unredacted shift, with the viewer's assignment to its client. `toShift` redacts it. */
 export interface ShiftListing extends Shift {
@@ -77,4 +79,22 @@ export function findShiftListing(
   viewerId: string,
 ): ShiftListing | undefined {
   return getFindQuery(database).get({ orgId, shiftId, viewerId });
+}
+
+const getByIdQuery = definePreparedQuery((database) =>
+  prepareRowReader(
+    selectShiftListings(database)
+      .where(matchIds(shifts.orgId, shifts.id))
+      .orderBy(shifts.start, shifts.id),
+  ),
+);
+
+/** Earliest start first. */
+export function listShiftListingsById(
+  database: Database,
+  orgId: string,
+  shiftIds: string[],
+  viewerId: string,
+): ShiftListing[] {
+  return getByIdQuery(database).all({ orgId, viewerId, ids: JSON.stringify(shiftIds) });
 }

@@ -8,7 +8,6 @@ import { users } from '../database/schema/users.ts';
 import type { AssignmentPeriod } from '../domain/client-access.ts';
 import type { PageRequest } from '../schemas/pagination.ts';
 import { defineKeyset } from './keyset.ts';
-import { selectShiftListings, type ShiftListing } from './shift-listings.ts';
 
 export interface RequestListing extends Omit<ShiftRequestRow, 'orgId' | 'reviewerId'> {
   workerName: string;
@@ -118,15 +117,4 @@ export function listPendingRequestListings(
     )
     .orderBy(...KEYSETS.oldestFirst.orderBy)
     .all();
-}
-
-export function listRequestedShifts(
-  database: Database,
-  orgId: string,
-  shiftIds: string[],
-  viewerId: string,
-): ShiftListing[] {
-  return selectShiftListings(database)
-    .where(and(sql`+${shifts.orgId} = ${orgId}`, inArray(shifts.id, shiftIds)))
-    .all({ viewerId });
 }

@@ -1,8 +1,13 @@
 import { and, eq, gt, lt, ne, sql } from 'drizzle-orm';
 import type { Database } from '../database/connection.ts';
-import { createRowPlaceholders, definePreparedQuery } from '../database/prepared-query.ts';
+import {
+  createRowPlaceholders,
+  definePreparedQuery,
+  listDefinedColumnNames,
+} from '../database/prepared-query.ts';
 import { shifts, type ShiftRow } from '../database/schema/shifts.ts';
 import { timesheets } from '../database/schema/timesheets.ts';
+import { extendObject } from '../domain/extend-object.ts';
 import type { Instant } from '../domain/instant.ts';
 
 export type NewShift = Omit<typeof shifts.$inferInsert, 'orgId'>;
@@ -19,11 +24,8 @@ const getInsertQuery = definePreparedQuery((database, ...columnNames: string[]) 
 });
 
 export function insertShift(database: Database, orgId: string, shift: NewShift): ShiftRow {
-  const values = { ...shift, orgId };
-  const columnNames = Object.entries(values).flatMap(([name, value]) =>
-    value === undefined ? [] : [name],
-  );
-  return getInsertQuery(database, ...columnNames).get(values);
+  const values = extendObject(shift, { orgId });
+  return getInsertQuery(database, ...listDefinedColumnNames(values)).get(values);
 }
 
 type UnstartedShiftFilter = { now: Instant; from?: Instant; to?: Instant } & (

@@ -1,7 +1,8 @@
 import { and, eq, sql } from 'drizzle-orm';
 import type { Database } from '../database/connection.ts';
-import { createRowPlaceholders, definePreparedQuery } from '../database/prepared-query.ts';
+import { createColumnPlaceholders, definePreparedQuery } from '../database/prepared-query.ts';
 import { formerShiftWorkers, shifts, type ShiftRow } from '../database/schema/shifts.ts';
+import { extendObject } from '../domain/extend-object.ts';
 
 export type ShiftChanges = Partial<Omit<ShiftRow, 'id' | 'orgId' | 'version' | 'createdAt'>>;
 
@@ -15,12 +16,13 @@ const getFindQuery = definePreparedQuery((database) =>
 );
 
 // Only the changed columns are set, because SQLite rewrites the index entries of every set column.
-const getUpdateQuery = definePreparedQuery((database, ...columnNames: string[]) => {
-  const values = Object.entries(createRowPlaceholders(shifts)).filter(([name]) =>
-    columnNames.includes(name),
-  );
-  return database.update(shifts).set(Object.fromEntries(values)).where(isRequestedShift).prepare();
-});
+const getUpdateQuery = definePreparedQuery((database, ...columnNames: string[]) =>
+  database
+    .update(shifts)
+    .set(createColumnPlaceholders(columnNames))
+    .where(isRequestedShift)
+    .prepare(),
+);
 
 export function findShift(
   database: Database,
@@ -36,7 +38,7 @@ export function updateShift(
   shiftId: string,
   changes: ShiftChanges & Pick<ShiftRow, 'version'>,
 ): void {
-  getUpdateQuery(database, ...Object.keys(changes)).run({ ...changes, orgId, shiftId });
+  getUpdateQuery(database, ...Object.keys(changes)).run(extendObject(changes, { orgId, shiftId }));
 }
 
 export function insertFormerWorker(

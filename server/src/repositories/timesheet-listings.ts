@@ -1,6 +1,8 @@
-import { and, eq, getTableColumns, isNotNull, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, isNotNull, not, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 import type { Database } from '../database/connection.ts';
+import { definePreparedQuery, toRowLimit } from '../database/prepared-query.ts';
+import { prepareRowReader } from '../database/row-reader.ts';
 import { clients } from '../database/schema/clients.ts';
 import { clockEvents } from '../database/schema/clock-events.ts';
 import { shifts } from '../database/schema/shifts.ts';
@@ -10,7 +12,7 @@ import type { Instant } from '../domain/instant.ts';
 import type { ClockedTimes } from '../domain/timesheet.ts';
 import type { PageRequest } from '../schemas/pagination.ts';
 import { matchIds } from './conditions.ts';
-import { defineKeyset } from './keyset.ts';
+import { CURSOR_PLACEHOLDERS, defineKeyset } from './keyset.ts';
 import type { TimesheetRecord } from './timesheets.ts';
 
 /** A timesheet with the names and shift times that its review needs. */
@@ -21,9 +23,20 @@ export interface TimesheetListing extends TimesheetRecord, ClockedTimes {
   hasFlaggedClockEvent: boolean;
 }
 
+/** The part of a listing that bulk approval assesses. */
+export type TimesheetClaim = Pick<
+  TimesheetListing,
+  'id' | 'shiftStart' | 'start' | 'end' | 'hours' | 'reviewedAt' | 'shiftEnd' | keyof ClockedTimes
+>;
+
 const reviewers = alias(users, 'reviewers');
 const earliestShiftFirst = defineKeyset(timesheets.shiftStart, timesheets.id, 'asc');
 const latestDecisionFirst = defineKeyset(timesheets.reviewedAt, timesheets.id, 'desc');
+
+const hasFlaggedClockEvent = sql`exists (select 1 from ${clockEvents} where ${clockEvents.shiftId} = ${shifts.id} and ${clockEvents.flags} <> '[]')`;
+const isOrganizationTimesheet = eq(timesheets.orgId, sql.placeholder('orgId'));
+const isSubmitted = and(isOrganizationTimesheet, eq(timesheets.status, 'submitted'));
+const rowLimit = toRowLimit(sql.placeholder('rowCount'));
 
 function selectListings(database: Database) {
   return database
@@ -35,10 +48,7 @@ function selectListings(database: Database) {
       shiftEnd: shifts.end,
       clockInAt: shifts.clockInAt,
       clockOutAt: shifts.clockOutAt,
-      hasFlaggedClockEvent:
-        sql`exists (select 1 from ${clockEvents} where ${clockEvents.shiftId} = ${shifts.id} and ${clockEvents.flags} <> '[]')`.mapWith(
-          Boolean,
-        ),
+      hasFlaggedClockEvent: sql`${hasFlaggedClockEvent}`.mapWith(Boolean),
     })
     .from(timesheets)
     .innerJoin(shifts, eq(shifts.id, timesheets.shiftId))
@@ -47,14 +57,58 @@ function selectListings(database: Database) {
     .leftJoin(reviewers, eq(reviewers.id, timesheets.reviewerId));
 }
 
+const getByIdQuery = definePreparedQuery((database) =>
+  selectListings(database).where(matchIds(timesheets.orgId, timesheets.id)).prepare(),
+);
+
+const getPageQueries = definePreparedQuery((database, hasCursor: boolean) => {
+  const cursor = hasCursor ? CURSOR_PLACEHOLDERS : undefined;
+  return {
+    submitted: selectListings(database)
+      .where(and(isSubmitted, earliestShiftFirst.isAfter(cursor)))
+      .orderBy(...earliestShiftFirst.orderBy)
+      .limit(rowLimit)
+      .prepare(),
+    decided: selectListings(database)
+      .where(
+        and(
+          isOrganizationTimesheet,
+          isNotNull(timesheets.reviewedAt),
+          sql`${timesheets.status} <> 'submitted'`,
+          latestDecisionFirst.isAfter(cursor),
+        ),
+      )
+      .orderBy(...latestDecisionFirst.orderBy)
+      .limit(rowLimit)
+      .prepare(),
+    claims: prepareRowReader(
+      database
+        .select({
+          id: timesheets.id,
+          shiftStart: timesheets.shiftStart,
+          start: timesheets.start,
+          end: timesheets.end,
+          hours: timesheets.hours,
+          reviewedAt: timesheets.reviewedAt,
+          shiftEnd: shifts.end,
+          clockInAt: shifts.clockInAt,
+          clockOutAt: shifts.clockOutAt,
+        })
+        .from(timesheets)
+        .innerJoin(shifts, eq(shifts.id, timesheets.shiftId))
+        .where(and(isSubmitted, not(hasFlaggedClockEvent), earliestShiftFirst.isAfter(cursor)))
+        .orderBy(...earliestShiftFirst.orderBy)
+        .limit(rowLimit),
+    ),
+  };
+});
+
 export function listTimesheetListingsById(
   database: Database,
   orgId: string,
   timesheetIds: string[],
 ): TimesheetListing[] {
-  return selectListings(database)
-    .where(matchIds(timesheets.orgId, timesheets.id))
-    .all({ orgId, ids: JSON.stringify(timesheetIds) });
+  return getByIdQuery(database).all({ orgId, ids: JSON.stringify(timesheetIds) });
 }
 
 /** Returns up to `limit + 1` timesheets that await a decision, earliest shift first. */
@@ -63,17 +117,11 @@ export function listSubmittedTimesheets(
   orgId: string,
   { cursor, limit }: PageRequest,
 ): TimesheetListing[] {
-  return selectListings(database)
-    .where(
-      and(
-        eq(timesheets.orgId, orgId),
-        eq(timesheets.status, 'submitted'),
-        earliestShiftFirst.isAfter(cursor),
-      ),
-    )
-    .orderBy(...earliestShiftFirst.orderBy)
-    .limit(limit + 1)
-    .all();
+  return getPageQueries(database, cursor !== undefined).submitted.all({
+    ...cursor,
+    orgId,
+    rowCount: limit + 1,
+  });
 }
 
 /** Returns up to `limit + 1` approved or sent-back timesheets, latest decision first. */
@@ -82,16 +130,22 @@ export function listDecidedTimesheets(
   orgId: string,
   { cursor, limit }: PageRequest,
 ): TimesheetListing[] {
-  return selectListings(database)
-    .where(
-      and(
-        eq(timesheets.orgId, orgId),
-        isNotNull(timesheets.reviewedAt),
-        sql`${timesheets.status} <> 'submitted'`,
-        latestDecisionFirst.isAfter(cursor),
-      ),
-    )
-    .orderBy(...latestDecisionFirst.orderBy)
-    .limit(limit + 1)
-    .all();
+  return getPageQueries(database, cursor !== undefined).decided.all({
+    ...cursor,
+    orgId,
+    rowCount: limit + 1,
+  });
+}
+
+/** Returns up to `limit + 1` submitted timesheets with no flagged clock event, earliest shift first. */
+export function listUnflaggedClaims(
+  database: Database,
+  orgId: string,
+  { cursor, limit }: PageRequest,
+): TimesheetClaim[] {
+  return getPageQueries(database, cursor !== undefined).claims.all({
+    ...cursor,
+    orgId,
+    rowCount: limit + 1,
+  });
 }

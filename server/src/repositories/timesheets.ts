@@ -1,11 +1,16 @@
-import { and, eq, getTableColumns } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import type { Database } from '../database/connection.ts';
-import { definePreparedQuery } from '../database/prepared-query.ts';
+import {
+  createColumnPlaceholders,
+  definePreparedQuery,
+  listDefinedColumnNames,
+} from '../database/prepared-query.ts';
+import { prepareRowReader } from '../database/row-reader.ts';
 import { shifts } from '../database/schema/shifts.ts';
 import { timesheets, type TimesheetRow } from '../database/schema/timesheets.ts';
 import { users } from '../database/schema/users.ts';
 import type { Instant } from '../domain/instant.ts';
-import { matchIds } from './conditions.ts';
+import { matchIds, matchOrganization } from './conditions.ts';
 
 export interface TimesheetRecord extends TimesheetRow {
   reviewerName: string | null;
@@ -14,12 +19,13 @@ export interface TimesheetRecord extends TimesheetRow {
 export type TimesheetChanges = Partial<Omit<TimesheetRow, 'id' | 'orgId' | 'shiftId'>>;
 
 const getListQuery = definePreparedQuery((database) =>
-  database
-    .select({ ...getTableColumns(timesheets), reviewerName: users.name })
-    .from(timesheets)
-    .leftJoin(users, eq(users.id, timesheets.reviewerId))
-    .where(matchIds(timesheets.orgId, timesheets.shiftId))
-    .prepare(),
+  prepareRowReader(
+    database
+      .select({ ...getTableColumns(timesheets), reviewerName: users.name })
+      .from(timesheets)
+      .leftJoin(users, eq(users.id, timesheets.reviewerId))
+      .where(matchIds(timesheets.orgId, timesheets.shiftId)),
+  ),
 );
 
 export function listTimesheetsByShiftId(
@@ -51,6 +57,16 @@ export function insertTimesheet(
     copySubmittedAt(database, orgId, timesheet.shiftId, timesheet.submittedAt);
 }
 
+const getUpdateQuery = definePreparedQuery((database, ...columnNames: string[]) =>
+  database
+    .update(timesheets)
+    .set(createColumnPlaceholders(columnNames))
+    .where(
+      and(matchOrganization(timesheets.orgId), eq(timesheets.shiftId, sql.placeholder('shiftId'))),
+    )
+    .prepare(),
+);
+
 /** Changes nothing when the shift has no timesheet. */
 export function updateShiftTimesheet(
   database: Database,
@@ -58,11 +74,8 @@ export function updateShiftTimesheet(
   shiftId: string,
   changes: TimesheetChanges,
 ): void {
-  database
-    .update(timesheets)
-    .set(changes)
-    .where(and(eq(timesheets.orgId, orgId), eq(timesheets.shiftId, shiftId)))
-    .run();
+  const columnNames = listDefinedColumnNames(changes);
+  getUpdateQuery(database, ...columnNames).run({ ...changes, orgId, shiftId });
   if (changes.submittedAt !== undefined)
     copySubmittedAt(database, orgId, shiftId, changes.submittedAt);
 }

@@ -1,13 +1,16 @@
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Database } from '../database/connection.ts';
 import {
   createRowPlaceholders,
   definePreparedQuery,
   fillColumnDefaults,
 } from '../database/prepared-query.ts';
+import { prepareRowReader } from '../database/row-reader.ts';
 import { users, type UserRow } from '../database/schema/users.ts';
 import type { Role } from '../domain/enums.ts';
+import { extendObject } from '../domain/extend-object.ts';
 import { normalizeSearchText } from '../domain/text.ts';
+import { matchIds } from './conditions.ts';
 
 export type NewUser = Omit<typeof users.$inferInsert, 'orgId' | 'searchName'>;
 
@@ -16,32 +19,42 @@ const getInsertQuery = definePreparedQuery((database) =>
 );
 
 export function insertUser(database: Database, orgId: string, user: NewUser): UserRow {
-  const values = { ...user, orgId, searchName: normalizeSearchText(user.name) };
+  const values = extendObject(user, { orgId, searchName: normalizeSearchText(user.name) });
   return getInsertQuery(database).get(fillColumnDefaults(users, values));
 }
 
-export function findUser(database: Database, orgId: string, userId: string): UserRow | undefined {
-  return database
+const getFindQuery = definePreparedQuery((database) =>
+  database
     .select()
     .from(users)
-    .where(and(eq(users.orgId, orgId), eq(users.id, userId)))
-    .get();
+    .where(and(eq(users.orgId, sql.placeholder('orgId')), eq(users.id, sql.placeholder('userId'))))
+    .prepare(),
+);
+
+export function findUser(database: Database, orgId: string, userId: string): UserRow | undefined {
+  return getFindQuery(database).get({ orgId, userId });
 }
 
+const getListQueries = definePreparedQuery((database) => ({
+  byId: prepareRowReader(database.select().from(users).where(matchIds(users.orgId, users.id))),
+  activeByRole: prepareRowReader(
+    database
+      .select()
+      .from(users)
+      .where(
+        and(
+          eq(users.orgId, sql.placeholder('orgId')),
+          eq(users.role, sql.placeholder('role')),
+          eq(users.active, true),
+        ),
+      ),
+  ),
+}));
+
 export function listUsersById(database: Database, orgId: string, userIds: string[]): UserRow[] {
-  // The unary plus keeps SQLite on the primary key instead of reading the organization's users.
-  const isInOrganization = sql`+${users.orgId} = ${orgId}`;
-  return database
-    .select()
-    .from(users)
-    .where(and(isInOrganization, inArray(users.id, userIds)))
-    .all();
+  return getListQueries(database).byId.all({ orgId, ids: JSON.stringify(userIds) });
 }
 
 export function listActiveUsers(database: Database, orgId: string, role: Role): UserRow[] {
-  return database
-    .select()
-    .from(users)
-    .where(and(eq(users.orgId, orgId), eq(users.role, role), eq(users.active, true)))
-    .all();
+  return getListQueries(database).activeByRole.all({ orgId, role });
 }

@@ -1,5 +1,20 @@
-import { and, eq, gt, gte, inArray, isNotNull, lt, lte, or, sql, type SQL } from 'drizzle-orm';
+import {
+  and,
+  eq,
+  gt,
+  gte,
+  inArray,
+  isNotNull,
+  isNull,
+  lt,
+  lte,
+  or,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
 import type { Database } from '../database/connection.ts';
+import { toRowLimit } from '../database/prepared-query.ts';
+import { prepareRowReader } from '../database/row-reader.ts';
 import { clients } from '../database/schema/clients.ts';
 import { shifts } from '../database/schema/shifts.ts';
 import { timesheets } from '../database/schema/timesheets.ts';
@@ -36,12 +51,12 @@ function listLatestFirst(
   const latestFirst = defineKeyset(startColumn, idColumn, 'desc');
   // An index search has one upper bound, and the cursor is always the tighter of the two.
   const upperBound = latestFirst.isAfter(cursor) ?? (to ? lt(startColumn, to) : undefined);
-  return selectShiftListings(database)
+  const query = selectShiftListings(database)
     .leftJoin(timesheets, eq(timesheets.shiftId, shifts.id))
     .where(and(condition, from ? gte(startColumn, from) : undefined, upperBound))
     .orderBy(...latestFirst.orderBy)
-    .limit(limit + 1)
-    .all({ orgId, viewerId: workerId });
+    .limit(toRowLimit(limit + 1));
+  return prepareRowReader(query).all({ orgId, viewerId: workerId });
 }
 
 /** The worker's completed, cancelled and ended shifts that overlap the range. */
@@ -55,6 +70,8 @@ export function listPastShiftListings(
     matchOrganization(shifts.orgId),
     eq(shifts.workerId, workerId),
     or(inArray(shifts.status, ['completed', 'cancelled']), lte(shifts.end, now)),
+    // Ending a series cancels up to 26 weeks of shifts, which would all precede the real past ones.
+    or(isNull(shifts.seriesId), isNotNull(shifts.seriesDate), lte(shifts.start, now)),
     from ? gt(shifts.end, from) : undefined,
     search ? sql`instr(${clients.searchName}, ${normalizeSearchText(search)}) > 0` : undefined,
   );

@@ -1,7 +1,8 @@
-import { and, eq, gte, lt, ne, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gte, lt, lte, ne, sql, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import type { Database } from '../database/connection.ts';
 import { definePreparedQuery } from '../database/prepared-query.ts';
+import { prepareRowReader } from '../database/row-reader.ts';
 import { unavailablePeriods } from '../database/schema/availability.ts';
 import { clients } from '../database/schema/clients.ts';
 import { credentials } from '../database/schema/credentials.ts';
@@ -30,73 +31,84 @@ function matchWorker(workerId: SQLiteColumn, orgId: SQLiteColumn): SQL {
 }
 
 const getScheduleQueries = definePreparedQuery((database) => ({
-  users: database
-    .select({ workerId: users.id, role: users.role, active: users.active })
-    .from(ranges)
-    .crossJoin(users)
-    .where(matchWorker(users.id, users.orgId))
-    .prepare(),
-  shifts: database
-    .select({
-      workerId: sql<string>`${shifts.workerId}`,
-      id: shifts.id,
-      start: shifts.start,
-      end: shifts.end,
-      sleepoverStart: shifts.sleepoverStart,
-      sleepoverEnd: shifts.sleepoverEnd,
-      clientName: clients.preferredName,
-    })
-    .from(ranges)
-    .crossJoin(shifts)
-    .crossJoin(clients)
-    .where(
-      and(
-        matchWorker(shifts.workerId, shifts.orgId),
-        gte(shifts.start, rangeFrom),
-        lt(shifts.start, rangeTo),
-        ne(shifts.status, 'cancelled'),
-        eq(clients.id, shifts.clientId),
+  users: prepareRowReader(
+    database
+      .select({ workerId: users.id, role: users.role, active: users.active })
+      .from(ranges)
+      .crossJoin(users)
+      .where(matchWorker(users.id, users.orgId)),
+  ),
+  shifts: prepareRowReader(
+    database
+      .select({
+        workerId: sql<string>`${shifts.workerId}`,
+        id: shifts.id,
+        start: shifts.start,
+        end: shifts.end,
+        sleepoverStart: shifts.sleepoverStart,
+        sleepoverEnd: shifts.sleepoverEnd,
+        clientName: clients.preferredName,
+      })
+      .from(ranges)
+      .crossJoin(shifts)
+      .crossJoin(clients)
+      .where(
+        and(
+          matchWorker(shifts.workerId, shifts.orgId),
+          gte(shifts.start, rangeFrom),
+          lt(shifts.start, rangeTo),
+          ne(shifts.status, 'cancelled'),
+          eq(clients.id, shifts.clientId),
+        ),
+      )
+      .orderBy(shifts.start),
+  ),
+  leave: prepareRowReader(
+    database
+      .select({
+        workerId: leaveApplications.workerId,
+        startDate: leaveApplications.startDate,
+        endDate: leaveApplications.endDate,
+      })
+      .from(ranges)
+      .crossJoin(leaveApplications)
+      .where(
+        and(
+          matchWorker(leaveApplications.workerId, leaveApplications.orgId),
+          gte(leaveApplications.endDate, sql`date(${rangeFrom}, '-1 day')`),
+          sql`+${leaveApplications.status} = 'approved'`,
+        ),
       ),
-    )
-    .orderBy(shifts.start)
-    .prepare(),
-  leave: database
-    .select({
-      workerId: leaveApplications.workerId,
-      startDate: leaveApplications.startDate,
-      endDate: leaveApplications.endDate,
-    })
-    .from(ranges)
-    .crossJoin(leaveApplications)
-    .where(
-      and(
-        matchWorker(leaveApplications.workerId, leaveApplications.orgId),
-        gte(leaveApplications.endDate, sql`date(${rangeFrom}, '-1 day')`),
-        sql`+${leaveApplications.status} = 'approved'`,
+  ),
+  credentials: prepareRowReader(
+    database
+      .select({
+        workerId: credentials.workerId,
+        type: credentials.type,
+        expiryDate: credentials.expiryDate,
+      })
+      .from(ranges)
+      .crossJoin(credentials)
+      .where(
+        and(
+          matchWorker(credentials.workerId, credentials.orgId),
+          // A credential that is valid on every local date of the range affects no result.
+          lte(credentials.expiryDate, sql`date(${rangeTo}, '+1 day')`),
+        ),
       ),
-    )
-    .prepare(),
-  credentials: database
-    .select({
-      workerId: credentials.workerId,
-      type: credentials.type,
-      expiryDate: credentials.expiryDate,
-    })
-    .from(ranges)
-    .crossJoin(credentials)
-    .where(matchWorker(credentials.workerId, credentials.orgId))
-    .prepare(),
-  unavailablePeriods: database
-    .select({
-      workerId: unavailablePeriods.workerId,
-      weekday: unavailablePeriods.weekday,
-      startTime: unavailablePeriods.startTime,
-      endTime: unavailablePeriods.endTime,
-    })
-    .from(ranges)
-    .crossJoin(unavailablePeriods)
-    .where(matchWorker(unavailablePeriods.workerId, unavailablePeriods.orgId))
-    .prepare(),
+  ),
+  unavailablePeriods: prepareRowReader(
+    database
+      .select({
+        workerId: unavailablePeriods.workerId,
+        weekday: unavailablePeriods.weekday,
+        startTime: unavailablePeriods.startTime,
+        endTime: unavailablePeriods.endTime,
+      })
+      .from(ranges)
+      .crossJoin(unavailablePeriods)
+      .where(matchWorker(unavailablePeriods.workerId, unavailablePeriods.orgId)),
+  ),
 }));
 
 /** Returns schedules by worker id, in five queries. A worker may have only one range. */

@@ -1,12 +1,13 @@
 import { and, count, eq, gt, lt, sql } from 'drizzle-orm';
 import type { Database } from '../database/connection.ts';
-import { definePreparedQuery } from '../database/prepared-query.ts';
+import { definePreparedQuery, toRowLimit } from '../database/prepared-query.ts';
+import { prepareRowReader } from '../database/row-reader.ts';
 import { shiftRequests } from '../database/schema/shift-requests.ts';
 import { leaveApplications } from '../database/schema/leave.ts';
 import { shifts } from '../database/schema/shifts.ts';
 import { timesheets } from '../database/schema/timesheets.ts';
 import type { Instant } from '../domain/instant.ts';
-import { matchOrganization } from './conditions.ts';
+import { matchConstant, matchOrganization } from './conditions.ts';
 import { getEarliestOverlappingStart } from './roster.ts';
 import { selectShiftListings, type ShiftListing } from './shift-listings.ts';
 
@@ -18,34 +19,38 @@ export const isTimesheetDue = sql`${shifts.clockOutAt} is not null and ${shifts.
 
 const getQueries = definePreparedQuery((database) => ({
   // No ORDER BY, for which SQLite would walk shifts_worker in place of shifts_clocked_in.
-  clockedIn: selectShiftListings(database)
-    .where(and(isOwnShift, sql`${shifts.clockInAt} is not null and ${shifts.clockOutAt} is null`))
-    .prepare(),
-  upcoming: selectShiftListings(database)
-    .where(
-      and(
-        matchOrganization(shifts.orgId),
-        eq(shifts.workerId, viewerId),
-        eq(shifts.status, 'assigned'),
-        gt(shifts.start, sql.placeholder('earliestStart')),
-        gt(shifts.end, sql.placeholder('now')),
-      ),
-    )
-    .orderBy(shifts.start, shifts.id)
-    .limit(sql.placeholder('rowCount'))
-    .prepare(),
-  range: selectShiftListings(database)
-    .where(
-      and(
-        matchOrganization(shifts.orgId),
-        eq(shifts.workerId, viewerId),
-        gt(shifts.start, sql.placeholder('earliestStart')),
-        lt(shifts.start, sql.placeholder('to')),
-        gt(shifts.end, sql.placeholder('from')),
-      ),
-    )
-    .orderBy(shifts.start, shifts.id)
-    .prepare(),
+  clockedIn: prepareRowReader(
+    selectShiftListings(database).where(
+      and(isOwnShift, sql`${shifts.clockInAt} is not null and ${shifts.clockOutAt} is null`),
+    ),
+  ),
+  upcoming: prepareRowReader(
+    selectShiftListings(database)
+      .where(
+        and(
+          matchOrganization(shifts.orgId),
+          eq(shifts.workerId, viewerId),
+          matchConstant(shifts.status, 'assigned'),
+          gt(shifts.start, sql.placeholder('earliestStart')),
+          gt(shifts.end, sql.placeholder('now')),
+        ),
+      )
+      .orderBy(shifts.start, shifts.id)
+      .limit(toRowLimit(sql.placeholder('rowCount'))),
+  ),
+  range: prepareRowReader(
+    selectShiftListings(database)
+      .where(
+        and(
+          matchOrganization(shifts.orgId),
+          eq(shifts.workerId, viewerId),
+          gt(shifts.start, sql.placeholder('earliestStart')),
+          lt(shifts.start, sql.placeholder('to')),
+          gt(shifts.end, sql.placeholder('from')),
+        ),
+      )
+      .orderBy(shifts.start, shifts.id),
+  ),
   dueTimesheetCount: database
     .select({ rowCount: count() })
     .from(shifts)
@@ -63,7 +68,7 @@ const getPendingCountQuery = definePreparedQuery((database, kind: 'request' | 'l
       and(
         matchOrganization(table.orgId),
         eq(table.workerId, viewerId),
-        eq(table.status, 'pending'),
+        matchConstant(table.status, 'pending'),
       ),
     )
     .prepare();

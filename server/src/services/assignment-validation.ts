@@ -5,6 +5,7 @@ import {
   type ProposedShift,
   type WorkerSchedule,
 } from '../domain/assignment-rules.ts';
+import { extendObject } from '../domain/extend-object.ts';
 import { addMinutes } from '../domain/instant.ts';
 import { SCHADS_THRESHOLDS } from '../domain/schads.ts';
 import { getShiftCalendar, type ShiftCalendar } from '../domain/shift-calendar.ts';
@@ -53,10 +54,11 @@ function loadSchedules<Proposal extends ProposedAssignment>(
       schedule.shifts = schedule.shifts.map((shift) => ({ ...shift, clientName: undefined }));
     }
   }
-  return entries.map((entry) => ({
-    ...entry,
-    schedule: requireRecord(schedules.get(entry.proposal.workerId)),
-  }));
+  return entries.map((entry) =>
+    extendObject(entry, {
+      schedule: requireRecord(schedules.get(entry.proposal.workerId)),
+    }),
+  );
 }
 
 /** Validates alternatives, each against the stored roster alone. Returns each with its result. */
@@ -64,10 +66,9 @@ export function validateAssignments<Proposal extends ProposedAssignment>(
   context: OrganizationContext,
   proposals: Proposal[],
 ): (Proposal & AssignmentValidation)[] {
-  return loadSchedules(context, proposals).map(({ proposal, calendar, schedule }) => ({
-    ...proposal,
-    ...evaluateAssignment(proposal.shift, calendar, schedule),
-  }));
+  return loadSchedules(context, proposals).map(({ proposal, calendar, schedule }) =>
+    extendObject(proposal, evaluateAssignment(proposal.shift, calendar, schedule)),
+  );
 }
 
 /**

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { isDeepStrictEqual } from 'node:util';
 import type { z } from 'zod';
 import type { RequestContext } from '../context.ts';
@@ -23,6 +24,8 @@ import { recordAuditEvent } from './audit.ts';
 import { createOnce } from './idempotency.ts';
 
 const MAX_LISTED_PROBLEMS = 1_000;
+/** Other requests run between batches of this many rows. */
+const PARSE_BATCH_SIZE = 100;
 
 export interface ImportDefinition<Fields extends object> {
   entity: 'client' | 'user';
@@ -96,14 +99,15 @@ interface ParsedTable<Fields> {
   problems: ImportProblem[];
 }
 
-function parseTable<Fields extends object>(
+async function parseTable<Fields extends object>(
   table: ImportTable,
   definition: ImportDefinition<Fields>,
-): ParsedTable<Fields> {
+): Promise<ParsedTable<Fields>> {
   const rowsByKey = new Map<string, ValidRow<Fields>>();
   const repeatedRows: ValidRow<Fields>[] = [];
   const problems: ImportProblem[] = [];
-  for (const sheetRow of table.rows) {
+  for (const [index, sheetRow] of table.rows.entries()) {
+    if (index % PARSE_BATCH_SIZE === 0) await setImmediate();
     const row = parseRow(sheetRow, table, definition);
     if (Array.isArray(row)) {
       problems.push(...row);
@@ -138,7 +142,7 @@ export async function runImport<Fields extends object>(
   definition: ImportDefinition<Fields>,
 ): Promise<ImportResult> {
   const table = await readImportTable(file.content, definition.columns);
-  const { uniqueRows, repeatedRows, problems } = parseTable(table, definition);
+  const { uniqueRows, repeatedRows, problems } = await parseTable(table, definition);
 
   // Nothing is awaited from here on, so no other request can add a key before the rows are stored.
   const existingKeys = new Set(definition.listExistingKeys());

@@ -1,12 +1,13 @@
 import type { RequestContext } from '../context.ts';
 import type { LeaveApplicationRow } from '../database/schema/leave.ts';
 import { doLeaveDatesOverlap, type LeaveDates } from '../domain/leave.ts';
-import { addDays } from '../domain/local-date.ts';
+import { addDays, calculateDaysBetween } from '../domain/local-date.ts';
 import type { Interval } from '../domain/shift-calendar.ts';
 import { getStartOfDay } from '../domain/time-zone.ts';
 import { toShift } from '../policies/shifts.ts';
-import { listShiftListingsById, listUnstartedShiftIds } from '../repositories/leave-shifts.ts';
+import { listUnstartedShiftIds } from '../repositories/leave-shifts.ts';
 import { listAbsences } from '../repositories/leave.ts';
+import { listShiftListingsById } from '../repositories/shift-listings.ts';
 import type { Absence, LeaveImpact } from '../schemas/leave.ts';
 import type { Shift } from '../schemas/shifts.ts';
 
@@ -50,18 +51,32 @@ function loadAffectedShifts(context: RequestContext, leaves: Leave[]): Map<Leave
   );
 }
 
+/** The disjoint date ranges that cover `leaves`, earliest first. */
+function mergeLeaveDates(leaves: Leave[]): LeaveDates[] {
+  const ranges: LeaveDates[] = [];
+  for (const { startDate, endDate } of leaves.toSorted((first, second) =>
+    calculateDaysBetween(second.startDate, first.startDate),
+  )) {
+    const lastRange = ranges.at(-1);
+    if (!lastRange || startDate > lastRange.endDate) ranges.push({ startDate, endDate });
+    else if (endDate > lastRange.endDate) lastRange.endDate = endDate;
+  }
+  return ranges;
+}
+
+/** Reads each range separately, because the leave of one page may be years apart. */
 function loadAbsences(
   { database, organization, caller }: RequestContext,
   leaves: Leave[],
 ): Absence[] {
-  const dates = leaves.flatMap(({ startDate, endDate }) => [startDate, endDate]).sort();
-  const startDate = dates[0];
-  const endDate = dates.at(-1);
-  if (caller.role !== 'coordinator' || !startDate || !endDate) return [];
-  return listAbsences(database, organization.id, { startDate, endDate });
+  if (caller.role !== 'coordinator') return [];
+  const absences = mergeLeaveDates(leaves).flatMap((dates) =>
+    listAbsences(database, organization.id, dates),
+  );
+  return [...new Map(absences.map((absence) => [absence.id, absence])).values()];
 }
 
-/** Loads the impact of all `leaves` in three queries, and returns a getter for that of each one. */
+/** Loads the impact of all `leaves` together, and returns a getter for that of each one. */
 export function loadLeaveImpacts(
   context: RequestContext,
   leaves: Leave[],

@@ -83,7 +83,7 @@ function toPayrollRows(
       ({ from, to }) => from <= shiftDate && shiftDate <= to,
     );
     const state = getExportState(payValues, lastVersions.get(timesheet.id), isDateExported);
-    // V8 allocates a hidden class for each spread copy, which grows the heap over a long export.
+    // Extended in place, because a long export would otherwise copy every row.
     return Object.assign(timesheet, state, { shiftDate, payValues });
   });
 }

@@ -41,7 +41,7 @@ function resolveFilter(context: RequestContext, query: RosterQuery): RosterFilte
 export function listRoster(context: RequestContext, query: RosterQuery): RosterPage {
   const { database, clock, organization, caller } = context;
   assertValidRange(query);
-  const { listings, ...nearestShifts } = readRoster(
+  const { listings, previousShiftStart, nextShiftStart } = readRoster(
     database,
     organization.id,
     caller.id,
@@ -50,5 +50,6 @@ export function listRoster(context: RequestContext, query: RosterQuery): RosterP
   );
   const now = clock.now();
   const shifts = listings.map((listing) => toShift(listing, caller, now));
-  return { ...toPage(shifts, query.limit, (shift) => shift.start), ...nearestShifts };
+  const { items, nextCursor } = toPage(shifts, query.limit, (shift) => shift.start);
+  return { items, nextCursor, previousShiftStart, nextShiftStart };
 }

@@ -3,6 +3,7 @@ import type { ShiftSeriesRow } from '../database/schema/shift-series.ts';
 import type { ShiftRow } from '../database/schema/shifts.ts';
 import type { AssignmentFinding } from '../domain/assignment-finding.ts';
 import { isAssignmentActive } from '../domain/client-access.ts';
+import { extendObject } from '../domain/extend-object.ts';
 import type { Instant } from '../domain/instant.ts';
 import type { LocalDate } from '../domain/local-date.ts';
 import type { Occurrence } from '../domain/shift-series.ts';
@@ -70,7 +71,9 @@ export function planSeries(
     (shift) => isEditable(shift) && !occurrenceDates.has(shift.seriesDate),
   );
   const proposals = occurrences
-    .map((occurrence) => ({ ...occurrence, storedShift: storedShiftsByDate.get(occurrence.date) }))
+    .map((occurrence) =>
+      extendObject(occurrence, { storedShift: storedShiftsByDate.get(occurrence.date) }),
+    )
     .filter(({ storedShift, times }) => (storedShift ? isEditable(storedShift) : times.end > now));
 
   if (workerId === null) {
@@ -86,14 +89,17 @@ export function planSeries(
   const shifts = validateAssignmentSequence(
     context,
     workerId,
-    proposals.map((proposal) => ({ ...proposal.times, id: proposal.storedShift?.id, proposal })),
+    proposals.map((proposal) =>
+      extendObject(proposal.times, { id: proposal.storedShift?.id, proposal }),
+    ),
     removedShifts.map(({ id }) => id),
-  ).map(({ shift, violations, warnings }) => ({
-    ...shift.proposal,
-    workerId: violations.length === 0 ? workerId : null,
-    violations,
-    warnings,
-  }));
+  ).map(({ shift, violations, warnings }) =>
+    extendObject(shift.proposal, {
+      workerId: violations.length === 0 ? workerId : null,
+      violations,
+      warnings,
+    }),
+  );
   return { shifts, removedShifts, keptShifts };
 }
 

@@ -1,5 +1,6 @@
 import { hash, randomBytes } from 'node:crypto';
 import type { AppContext, DatabaseContext, RequestContext } from '../context.ts';
+import { extendObject } from '../domain/extend-object.ts';
 import { DAY_MS, HOUR_MS } from '../domain/instant.ts';
 import { requireRecord, UnauthenticatedError } from '../errors.ts';
 import {
@@ -52,12 +53,11 @@ export function authenticateSession(
   if (idleMs >= SESSION_IDLE_TIMEOUT_MS) throw new UnauthenticatedError();
   if (idleMs >= LAST_USED_WRITE_INTERVAL_MS)
     updateSessionLastUsedAt(context.database, sessionTokenHash, now);
-  return {
-    ...context,
+  return extendObject(context, {
     caller: session.caller,
     organization: session.organization,
     sessionTokenHash,
-  };
+  });
 }
 
 export function getCurrentUser({ database, caller }: RequestContext): CurrentUser {

@@ -1,5 +1,6 @@
 import type { OrganizationContext } from '../context.ts';
 import type { ShiftRow } from '../database/schema/shifts.ts';
+import { extendObject } from '../domain/extend-object.ts';
 import { insertFormerWorker, updateShift, type ShiftChanges } from '../repositories/shifts.ts';
 import { updateShiftTimesheet } from '../repositories/timesheets.ts';
 import { diffValues, recordAuditEvent, type AuditEntry } from './audit.ts';
@@ -19,7 +20,7 @@ export function applyShiftChanges(
   if (Object.keys(newValues).length === 0) return shift;
 
   const version = shift.version + 1;
-  updateShift(database, organization.id, shift.id, { ...newValues, version });
+  updateShift(database, organization.id, shift.id, extendObject(newValues, { version }));
   if (oldValues.workerId)
     insertFormerWorker(database, organization.id, shift.id, oldValues.workerId);
   if (newValues.start && shift.clockInAt) {

@@ -1,6 +1,7 @@
 import type { RequestContext } from '../context.ts';
 import { runInTransaction } from '../database/connection.ts';
 import type { AssignmentFinding } from '../domain/assignment-finding.ts';
+import { extendObject } from '../domain/extend-object.ts';
 import { calculateMinutesBetween } from '../domain/instant.ts';
 import { validateShiftRelease } from '../domain/shift.ts';
 import { normalizeSearchText } from '../domain/text.ts';
@@ -18,7 +19,7 @@ import type {
 } from '../schemas/shift-candidates.ts';
 import type { ReleaseShiftBody } from '../schemas/shift-editing.ts';
 import type { Shift } from '../schemas/shifts.ts';
-import { alertCoordinators, alertUsers } from './alert-delivery.ts';
+import { alertCoordinators, alertUsers, formatAlertBody } from './alert-delivery.ts';
 import { validateAssignments } from './assignment-validation.ts';
 import { applyShiftChanges } from './shift-changes.ts';
 import { assertShiftAvailable } from './shift-requests.ts';
@@ -68,7 +69,11 @@ export function releaseShift(
     alertCoordinators(context, {
       kind: 'shift_released',
       title: `${caller.name} can't make a shift`,
-      body: `${preferredName}, ${formatShiftTimes(shift, organization.timeZone)}. Reason: ${body.reason}`,
+      body: formatAlertBody(
+        preferredName,
+        formatShiftTimes(shift, organization.timeZone),
+        body.reason,
+      ),
       link: { type: 'shift', id: shift.id },
       isUrgent: minutesToStart <= URGENT_RELEASE_HOURS * 60,
     });
@@ -105,7 +110,7 @@ function rankCandidates(context: RequestContext, shift: Shift): RankedCandidate[
       if (isFormerWorker && worker.workerId !== shift.workerId) {
         warnings.unshift(FORMER_WORKER_WARNING);
       }
-      const candidate = { ...worker, violations, warnings, weekHours };
+      const candidate = extendObject(worker, { violations, warnings, weekHours });
       return { id: worker.workerId, searchName, candidate };
     })
     .sort(compareCandidates);
@@ -146,11 +151,10 @@ export function alertAvailableWorkers(context: RequestContext, shiftId: string):
     assertShiftAvailable(shift, context.clock.now());
     const workerIds = selectAvailable(rankCandidates(context, shift)).map(({ id }) => id);
     const times = formatShiftTimes(shift, context.organization.timeZone);
-    const location = shift.client.suburb && ` in ${shift.client.suburb}`;
     alertUsers(context, workerIds, {
       kind: 'shift_available',
       title: 'A shift needs cover',
-      body: `${times}${location}. Request it if you can work it.`,
+      body: formatAlertBody(times, shift.client.suburb),
       link: { type: 'shift', id: shift.id },
       deduplicationKey: `shift_available:${shift.id}:${shift.version}`,
     });

@@ -1,13 +1,14 @@
 import type { RequestContext } from '../context.ts';
 import type { AssignmentFinding } from '../domain/assignment-finding.ts';
 import { isAssignmentActive } from '../domain/client-access.ts';
+import { extendObject } from '../domain/extend-object.ts';
 import { requireRecord } from '../errors.ts';
 import { getOwnerFilter } from '../policies/records.ts';
 import { requireVisibleShift, toShift } from '../policies/shifts.ts';
+import { listShiftListingsById } from '../repositories/shift-listings.ts';
 import {
   findRequestListing,
   listPendingRequestListings,
-  listRequestedShifts,
   listRequestListings,
   type RequestListing,
   type RequestOrder,
@@ -37,15 +38,16 @@ function attachShifts(
 ): RequestWithShift[] {
   const shiftIds = requests.map(({ shiftId }) => shiftId);
   const shiftsById = new Map(
-    listRequestedShifts(database, organization.id, shiftIds, caller.id).map((listing) => [
+    listShiftListingsById(database, organization.id, shiftIds, caller.id).map((listing) => [
       listing.id,
       toShift(listing, caller, clock.now()),
     ]),
   );
-  return requests.map((request) => ({
-    ...request,
-    shift: requireRecord(shiftsById.get(request.shiftId)),
-  }));
+  return requests.map((request) =>
+    extendObject(request, {
+      shift: requireRecord(shiftsById.get(request.shiftId)),
+    }),
+  );
 }
 
 /** What a coordinator needs to decide each of the pending `requests`, by request id. */

@@ -4,6 +4,7 @@ import { createId } from '../database/columns.ts';
 import type { ShiftRequestRow } from '../database/schema/shift-requests.ts';
 import type { ShiftRow } from '../database/schema/shifts.ts';
 import { isAssignmentActive } from '../domain/client-access.ts';
+import { extendObject } from '../domain/extend-object.ts';
 import { findAssignment, upsertAssignment } from '../repositories/assignments.ts';
 import { listClockEvents } from '../repositories/clock-events.ts';
 import { listPendingRequests, updateShiftRequest } from '../repositories/shift-requests.ts';
@@ -20,11 +21,14 @@ export function storeShift(
 ): ShiftRow {
   const { database, clock, organization } = context;
   const newValues = { ...values, status: values.workerId ? 'assigned' : 'open' } as const;
-  const shift = insertShift(database, organization.id, {
-    ...newValues,
-    id: createId(),
-    createdAt: clock.now(),
-  });
+  const shift = insertShift(
+    database,
+    organization.id,
+    extendObject(newValues, {
+      id: createId(),
+      createdAt: clock.now(),
+    }),
+  );
   recordAuditEvent(context, { action: 'shift.created', entityId: shift.id, newValues });
   return shift;
 }
@@ -87,7 +91,7 @@ export function closeRequest(
  * Rejects the pending requests of `shifts`, with one alert for each worker. `comment` reaches
  * workers who may not see the client, so it must hold no client detail.
  */
-export function rejectPendingRequests(
+function rejectPendingRequests(
   context: OrganizationContext,
   shifts: ShiftRow[],
   comment: string,

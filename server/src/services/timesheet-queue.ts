@@ -1,4 +1,5 @@
 import type { RequestContext } from '../context.ts';
+import { extendObject } from '../domain/extend-object.ts';
 import { listTimesheetConcerns, type TimesheetConcern } from '../domain/timesheet-review.ts';
 import { requireRecord } from '../errors.ts';
 import { assertOwnerOrCoordinator } from '../policies/records.ts';
@@ -8,15 +9,28 @@ import {
   listDecidedTimesheets,
   listSubmittedTimesheets,
   listTimesheetListingsById,
+  type TimesheetClaim,
   type TimesheetListing,
 } from '../repositories/timesheet-listings.ts';
 import { toPage, type Page } from '../schemas/pagination.ts';
 import type { TimesheetDetail, TimesheetQueueQuery } from '../schemas/timesheet-review.ts';
 import { toTimesheet } from './timesheets.ts';
 
-export function listConcerns(listing: TimesheetListing): TimesheetConcern[] {
-  const isResubmitted = listing.status === 'submitted' && listing.reviewedAt !== null;
-  return listTimesheetConcerns({ ...listing, isResubmitted });
+export function listConcerns(
+  claim: TimesheetClaim,
+  { status, hasFlaggedClockEvent }: Pick<TimesheetListing, 'status' | 'hasFlaggedClockEvent'>,
+): TimesheetConcern[] {
+  const { start, end, shiftEnd, clockInAt, clockOutAt } = claim;
+  const isResubmitted = status === 'submitted' && claim.reviewedAt !== null;
+  return listTimesheetConcerns({
+    start,
+    end,
+    shiftEnd,
+    clockInAt,
+    clockOutAt,
+    hasFlaggedClockEvent,
+    isResubmitted,
+  });
 }
 
 export function requireVisibleTimesheet(
@@ -42,8 +56,7 @@ function buildDetails(
   );
   return listings.map((listing) => {
     const clockEvents = visibleEvents.filter((event) => event.shiftId === listing.shiftId);
-    return {
-      ...toTimesheet(listing, organization.timeZone),
+    return extendObject(toTimesheet(listing, organization.timeZone), {
       workerName: listing.workerName,
       clientName: listing.clientName,
       shiftStart: listing.shiftStart,
@@ -52,9 +65,9 @@ function buildDetails(
       clockOutAt: listing.clockOutAt,
       clockEvents,
       flags: [...new Set(clockEvents.flatMap((event) => event.flags))],
-      concerns: isCoordinator ? listConcerns(listing) : [],
+      concerns: isCoordinator ? listConcerns(listing, listing) : [],
       report: reports.find((report) => report.shiftId === listing.shiftId) ?? null,
-    };
+    });
   });
 }
 

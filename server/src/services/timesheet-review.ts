@@ -4,8 +4,9 @@ import { formatShiftTimes } from '../domain/time-format.ts';
 import { validateTimesheetReview } from '../domain/timesheet-review.ts';
 import { assertValidFields, ConflictError, NotPermittedError } from '../errors.ts';
 import {
-  listSubmittedTimesheets,
   listTimesheetListingsById,
+  listUnflaggedClaims,
+  type TimesheetClaim,
   type TimesheetListing,
 } from '../repositories/timesheet-listings.ts';
 import { updateShiftTimesheet, type TimesheetChanges } from '../repositories/timesheets.ts';
@@ -17,7 +18,7 @@ import {
   type ReviewTimesheetBody,
   type TimesheetDetail,
 } from '../schemas/timesheet-review.ts';
-import { alertUsers } from './alert-delivery.ts';
+import { alertUsers, formatAlertBody } from './alert-delivery.ts';
 import { diffValues, recordAuditEvent } from './audit.ts';
 import { getTimesheetDetail, listConcerns, requireVisibleTimesheet } from './timesheet-queue.ts';
 
@@ -61,6 +62,18 @@ function assertReviewable(
   );
 }
 
+/** A resubmission restores the status, so only `submittedAt` shows that the hours may have changed. */
+function assertNotResubmitted(
+  { submittedAt }: TimesheetListing,
+  { expectedSubmittedAt }: ReviewTimesheetBody,
+): void {
+  if (!expectedSubmittedAt || expectedSubmittedAt === submittedAt) return;
+  throw new ConflictError(
+    'already_decided',
+    'This timesheet was sent back and submitted again. Check the new one.',
+  );
+}
+
 export function reviewTimesheet(
   context: RequestContext,
   timesheetId: string,
@@ -69,6 +82,7 @@ export function reviewTimesheet(
   return runInTransaction(context.database, () => {
     const timesheet = requireVisibleTimesheet(context, timesheetId);
     assertReviewable(timesheet, body);
+    assertNotResubmitted(timesheet, body);
     assertValidFields(validateTimesheetReview(body));
     storeDecision(context, timesheet, body);
     if (body.decision === 'rejected') {
@@ -76,7 +90,7 @@ export function reviewTimesheet(
       alertUsers(context, [timesheet.workerId], {
         kind: 'timesheet_sent_back',
         title: 'Your timesheet was sent back',
-        body: `${formatShiftTimes(shift, context.organization.timeZone)} · ${body.comment}`,
+        body: formatAlertBody(formatShiftTimes(shift, context.organization.timeZone), body.comment),
         link: { type: 'timesheet', id: timesheet.id },
       });
     }
@@ -85,10 +99,10 @@ export function reviewTimesheet(
 }
 
 function isBulkApprovable(timesheet: TimesheetListing): boolean {
-  return timesheet.status === 'submitted' && listConcerns(timesheet).length === 0;
+  return timesheet.status === 'submitted' && listConcerns(timesheet, timesheet).length === 0;
 }
 
-function summarizeTimesheets(timesheets: TimesheetListing[]): { count: number; hours: number } {
+function summarizeTimesheets(timesheets: TimesheetClaim[]): { count: number; hours: number } {
   return { count: timesheets.length, hours: timesheets.reduce((sum, { hours }) => sum + hours, 0) };
 }
 
@@ -96,14 +110,15 @@ export function previewTimesheetApproval({
   database,
   organization,
 }: RequestContext): ApprovalPreview {
-  const approvable: TimesheetListing[] = [];
+  const reviewState = { status: 'submitted', hasFlaggedClockEvent: false } as const;
+  const approvable: TimesheetClaim[] = [];
   let cursor: Cursor | undefined;
   do {
-    const batch = listSubmittedTimesheets(database, organization.id, {
+    const batch = listUnflaggedClaims(database, organization.id, {
       cursor,
       limit: MAX_BULK_APPROVAL_COUNT,
     });
-    approvable.push(...batch.filter(isBulkApprovable));
+    approvable.push(...batch.filter((claim) => listConcerns(claim, reviewState).length === 0));
     const lastRowOfFullBatch = batch[MAX_BULK_APPROVAL_COUNT];
     cursor = lastRowOfFullBatch && {
       sortValue: lastRowOfFullBatch.shiftStart,

@@ -1,5 +1,6 @@
 import type { RequestContext } from '../context.ts';
 import { getMissingClockKind } from '../domain/clock.ts';
+import { extendObject } from '../domain/extend-object.ts';
 import {
   toInstantRange,
   validateLocalDateRange,
@@ -8,7 +9,7 @@ import {
 } from '../domain/local-date-range.ts';
 import { assertValidFields } from '../errors.ts';
 import { toShift } from '../policies/shifts.ts';
-import { listReportsByShiftId } from '../repositories/reports.ts';
+import { listReportedShiftIds } from '../repositories/reports.ts';
 import type { ShiftListing } from '../repositories/shift-listings.ts';
 import { listTimesheetsByShiftId } from '../repositories/timesheets.ts';
 import {
@@ -40,23 +41,20 @@ function buildPage(
   const { database, clock, organization, caller } = context;
   const now = clock.now();
   const shiftIds = listings.map((listing) => listing.id);
-  const reportedShiftIds = new Set(
-    listReportsByShiftId(database, organization.id, shiftIds)
-      .filter((report) => report.status === 'submitted')
-      .map((report) => report.shiftId),
-  );
+  const reportedShiftIds = new Set(listReportedShiftIds(database, organization.id, shiftIds));
   const timesheetsByShiftId = new Map(
     listTimesheetsByShiftId(database, organization.id, shiftIds).map((record) => [
       record.shiftId,
       toTimesheet(record, organization.timeZone),
     ]),
   );
-  const workedShifts = listings.map((listing) => ({
-    ...toShift(listing, caller, now),
-    missingClockKind: getMissingClockKind(listing, now),
-    isReportSubmitted: reportedShiftIds.has(listing.id),
-    timesheet: timesheetsByShiftId.get(listing.id) ?? null,
-  }));
+  const workedShifts = listings.map((listing) =>
+    extendObject(toShift(listing, caller, now), {
+      missingClockKind: getMissingClockKind(listing, now),
+      isReportSubmitted: reportedShiftIds.has(listing.id),
+      timesheet: timesheetsByShiftId.get(listing.id) ?? null,
+    }),
+  );
   return toPage(workedShifts, limit, (shift) => shift.start);
 }
 

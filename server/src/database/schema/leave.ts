@@ -34,6 +34,9 @@ export const leaveApplications = sqliteTable(
     index('leave_queue').on(table.orgId, table.status, table.endDate, table.id),
     index('leave_worker').on(table.workerId, table.endDate, table.id),
     index('leave_organization').on(table.orgId, table.endDate, table.id),
+    index('leave_absences')
+      .on(table.orgId, table.endDate, table.startDate)
+      .where(sql`status in ('pending', 'approved')`),
     index('leave_decisions')
       .on(table.orgId, table.reviewedAt, table.id)
       .where(sql`reviewed_at is not null`),
