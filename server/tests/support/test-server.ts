@@ -18,11 +18,14 @@ import { createApiClient } from './api-client.ts';
 const DEFAULT_NOW = '2027-01-10T21:50:00.000Z';
 
 /** Starts the real app on loopback with an in-memory database by default, and stops it after the test. */
-export async function createTestServer({ now = DEFAULT_NOW, isDatabaseOnDisk = false } = {}) {
+export async function createTestServer({
+  now = DEFAULT_NOW,
+  isDatabaseOnDisk = false,
+  dataDirectory = mkdtempSync(path.join(tmpdir(), 'alongside-test-')),
+} = {}) {
   let currentTime = new Date(now).toISOString();
   const sentEmails: Email[] = [];
   const logLines: string[] = [];
-  const dataDirectory = mkdtempSync(path.join(tmpdir(), 'alongside-test-'));
   const context: AppContext = {
     config: parseConfig({
       SMTP_URL: 'smtp://127.0.0.1',
@@ -47,7 +50,7 @@ export async function createTestServer({ now = DEFAULT_NOW, isDatabaseOnDisk = f
     httpServer.close();
     httpServer.closeAllConnections();
     context.database.$client.close();
-    rmSync(dataDirectory, { recursive: true });
+    rmSync(dataDirectory, { recursive: true, force: true });
   });
 
   return {
