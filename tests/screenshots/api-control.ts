@@ -1,9 +1,20 @@
+import { API_RESPONSE_HEADER } from '@domain/protocol';
 import { expect, type Page, type Request, type Route } from '@playwright/test';
 
 export type ApiMode = 'normal' | 'pending' | 'error' | 'forbidden' | 'unreachable';
 
-const SERVER_ERROR = { code: 'internal_error', message: 'Something went wrong. Please try again.' };
+const SERVER_ERROR = {
+  code: 'internal_error',
+  message: 'Something went wrong on our side. Try again.',
+};
 const FORBIDDEN_ERROR = { code: 'forbidden', message: "You're not permitted to do that." };
+
+// Without this header the app treats a response as a captive portal's, and shows the offline state.
+const headers = {
+  [API_RESPONSE_HEADER]: '1',
+  'Access-Control-Allow-Origin': '*',
+  'Access-Control-Expose-Headers': API_RESPONSE_HEADER,
+};
 
 export interface ApiControl {
   /** Applies to the requests that are pending and to all later ones. */
@@ -22,8 +33,8 @@ export async function createApiControl(page: Page, apiBaseUrl: string): Promise<
   async function handleRoute(route: Route): Promise<void> {
     if (mode === 'pending') return void pendingRoutes.push(route);
     if (!route.request().failure()) activeRequests.add(route.request());
-    if (mode === 'error') return route.fulfill({ status: 500, json: SERVER_ERROR });
-    if (mode === 'forbidden') return route.fulfill({ status: 403, json: FORBIDDEN_ERROR });
+    if (mode === 'error') return route.fulfill({ status: 500, headers, json: SERVER_ERROR });
+    if (mode === 'forbidden') return route.fulfill({ status: 403, headers, json: FORBIDDEN_ERROR });
     return mode === 'unreachable' ? route.abort() : route.continue();
   }
 

@@ -5,7 +5,7 @@ import { SCREENS } from './screens';
 const APP_DIRECTORY = path.resolve(__dirname, '../../app');
 const NON_SCREEN_FILE_NAMES = ['_layout.tsx', '+native-intent.tsx'];
 
-function listRouteFiles(): string[] {
+export function listRouteFiles(): string[] {
   return readdirSync(APP_DIRECTORY, { recursive: true, encoding: 'utf8' }).filter(
     (file) => file.endsWith('.tsx') && !NON_SCREEN_FILE_NAMES.includes(path.basename(file)),
   );
@@ -26,7 +26,7 @@ function matchesRoute(routeFile: string, screenPath: string): boolean {
 }
 
 /** As in Expo Router, a static route takes precedence over a dynamic one. */
-function resolveRouteFile(routeFiles: string[], screenPath: string): string {
+export function resolveRouteFile(routeFiles: string[], screenPath: string): string {
   const matches = routeFiles.filter((file) => matchesRoute(file, screenPath));
   return matches.find((file) => !file.includes('[')) ?? matches[0] ?? '+not-found.tsx';
 }

@@ -1,10 +1,24 @@
+import type { Page } from '@playwright/test';
 import { ROUTES } from '@/constants/routes';
+import { setOnline, setPosition } from '../../support/preview-page';
 import { fillField, ID_PLACEHOLDERS as IDS, type ScreenDefinition } from './screen-definition';
 
 const WORKER = { login: 'mia' };
 const CLOCKED_IN_WORKER = { login: 'sione' };
 const LIST = { ...WORKER, query: 'list', emptyLogin: 'new.worker' } as const;
 const RECORD = { ...WORKER, query: 'record' } as const;
+
+const goOffline = (page: Page) => setOnline(page, false);
+const denyLocation = (page: Page) => setPosition(page, { status: 'denied' });
+
+/** Moves each clock event out of the clock area after the app's check, so that the server refuses it. */
+function refuseClockEvents(page: Page) {
+  return page.route('**/clock', (route) =>
+    route.fallback({ postData: { ...route.request().postDataJSON(), lat: 0 } }),
+  );
+}
+
+const REFUSED_CLOCK_IN_STEPS = [refuseClockEvents, 'Clock in', 'Confirm clock in'];
 
 export const WORKER_SCREENS: ScreenDefinition[] = [
   { ...LIST, name: 'dashboard', path: ROUTES.dashboard, sheets: { 'clock-in': ['Clock in'] } },
@@ -13,6 +27,28 @@ export const WORKER_SCREENS: ScreenDefinition[] = [
     name: 'dashboard-clocked-in',
     path: ROUTES.dashboard,
     sheets: { 'clock-out': ['Clock out'] },
+  },
+  { ...WORKER, name: 'clock-in-denied', path: ROUTES.dashboard, steps: [denyLocation, 'Clock in'] },
+  { ...WORKER, name: 'dashboard-refused', path: ROUTES.dashboard, steps: REFUSED_CLOCK_IN_STEPS },
+  {
+    ...WORKER,
+    name: 'sync-refused',
+    path: ROUTES.dashboard,
+    steps: [...REFUSED_CLOCK_IN_STEPS, 'Review'],
+    sheets: { edit: ['Edit'], discard: ['Discard'] },
+  },
+  {
+    ...CLOCKED_IN_WORKER,
+    name: 'sync-waiting',
+    path: ROUTES.dashboard,
+    steps: [
+      'Add note',
+      fillField('What happened?', 'Made lunch together.'),
+      goOffline,
+      'Save note',
+      'Open menu',
+      /waiting to sync/,
+    ],
   },
   { ...LIST, name: 'roster', path: ROUTES.roster },
   {
