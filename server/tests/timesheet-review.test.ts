@@ -1,6 +1,11 @@
 import { describe, expect, it } from 'vitest';
 import { createProvider } from './support/factories.ts';
-import { buildJanuaryTimes, buildReportBody, setUpWorkedShifts } from './support/worked-shifts.ts';
+import {
+  buildJanuaryTimes,
+  buildReportBody,
+  buildTimesheetBody,
+  setUpWorkedShifts,
+} from './support/worked-shifts.ts';
 
 describe('GET /timesheets/queue', () => {
   it('shows rostered, clocked and claimed times with flags, reasons and the report', async () => {
@@ -77,7 +82,7 @@ describe('POST /timesheets/:id/review', () => {
     const { body } = await worker.api.get('/dashboard');
     expect(body.unreadAlerts).toMatchObject([
       {
-        body: 'Mon 11 Jan, 9:00 am – 1:00 pm · Add your break.',
+        body: 'Mon 11 Jan, 9:00 am – 1:00 pm · Add your break',
         linkType: 'timesheet',
         linkId: timesheet.id,
       },
@@ -125,6 +130,26 @@ describe('POST /timesheets/:id/review', () => {
     });
 
     expect([response.status, response.body.code]).toEqual([409, 'already_decided']);
+  });
+
+  it('refuses to approve a timesheet that was resubmitted after the coordinator loaded it', async () => {
+    const { server, worker, coordinator, createReportedShift, submitTimesheet, sendBackTimesheet } =
+      await setUpWorkedShifts();
+    const shift = await createReportedShift(buildJanuaryTimes(11));
+    const loaded = await submitTimesheet(shift);
+    await sendBackTimesheet(loaded);
+    server.setTime('2027-01-12T09:00:00+11:00');
+    await worker.api.post('/timesheets', buildTimesheetBody(shift, { km: 80 }));
+
+    const response = await coordinator.api.post(`/timesheets/${loaded.id}/review`, {
+      decision: 'approved',
+      expectedSubmittedAt: loaded.submittedAt,
+    });
+
+    expect([response.status, response.body.message]).toEqual([
+      409,
+      'This timesheet was sent back and submitted again. Check the new one.',
+    ]);
   });
 
   it("refuses another organization's coordinator", async () => {

@@ -2,6 +2,8 @@ import { calculateDistanceMeters, toCoordinates, type Coordinates } from './dist
 import type { ClockKind, RecordFlag, ShiftStatus } from './enums.ts';
 import { addMinutes, type Instant } from './instant.ts';
 
+/** A worker with no clock-in this long after the start counts as late. */
+export const CLOCK_IN_GRACE_MINUTES = 10;
 const CLOCK_IN_LEAD_MINUTES = 15;
 const MAX_ACCURACY_M = 100;
 

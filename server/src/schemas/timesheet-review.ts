@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { TIMESHEET_CONCERNS } from '../domain/timesheet-review.ts';
 import { clockEventSchema, recordFlagSchema } from './clock-events.ts';
-import { idSchema, timestampSchema } from './fields.ts';
+import { idSchema, instantSchema, timestampSchema } from './fields.ts';
 import { pageOf, pageQuerySchema } from './pagination.ts';
 import { reportSchema } from './reports.ts';
 import { timesheetSchema } from './timesheets.ts';
@@ -47,6 +47,9 @@ export const reviewTimesheetBodySchema = z
       .enum(['submitted', 'approved'])
       .optional()
       .describe("The status on the coordinator's screen. Any other current status answers 409"),
+    expectedSubmittedAt: instantSchema
+      .nullish()
+      .describe("The `submittedAt` on the coordinator's screen. A later submission answers 409"),
   })
   .meta({ id: 'TimesheetReviewInput' });
 export type ReviewTimesheetBody = z.infer<typeof reviewTimesheetBodySchema>;

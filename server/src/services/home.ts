@@ -1,4 +1,5 @@
 import type { RequestContext } from '../context.ts';
+import { CLOCK_IN_GRACE_MINUTES } from '../domain/clock.ts';
 import { addMilliseconds, addMinutes, HOUR_MS } from '../domain/instant.ts';
 import { addDays } from '../domain/local-date.ts';
 import { getStartOfDay, toLocalDate } from '../domain/time-zone.ts';
@@ -25,7 +26,6 @@ import { toPage, type Page } from '../schemas/pagination.ts';
 import type { Shift } from '../schemas/shifts.ts';
 
 const PREVIEW_ITEM_COUNT = 5;
-const CLOCK_IN_GRACE_MINUTES = 10;
 const CLOCK_OUT_GRACE_MINUTES = 30;
 const UNFILLED_HORIZON_MS = 24 * HOUR_MS;
 // An older shift without a clock-in is no longer urgent; the pay period lists it.

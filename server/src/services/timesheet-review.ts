@@ -110,7 +110,11 @@ export function previewTimesheetApproval({
   database,
   organization,
 }: RequestContext): ApprovalPreview {
-  const reviewState = { status: 'submitted', hasFlaggedClockEvent: false } as const;
+  const reviewState = {
+    status: 'submitted',
+    hasFlaggedClockEvent: false,
+    isOverlapping: false,
+  } as const;
   const approvable: TimesheetClaim[] = [];
   let cursor: Cursor | undefined;
   do {
