@@ -1,5 +1,5 @@
 import { expect, type Locator, type Page } from '@playwright/test';
-import type { DevServer } from '../support/dev-server';
+import type { ServerConnection } from '../support/dev-server';
 import { openPreview, setOnline } from '../support/preview-page';
 import type { ApiControl, ApiMode } from './api-control';
 import { createDemoAccount, type RecordIds } from './demo-records';
@@ -24,7 +24,7 @@ export class AppDriver {
   constructor(
     readonly page: Page,
     readonly api: ApiControl,
-    private readonly server: DevServer,
+    private readonly server: ServerConnection,
     private readonly recordIds: RecordIds,
   ) {}
 

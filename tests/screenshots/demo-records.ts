@@ -1,5 +1,5 @@
 import type { Shift } from '@/api/generated';
-import type { DevServer } from '../support/dev-server';
+import type { ServerConnection } from '../support/dev-server';
 import { createAccountSession, type Account } from '../support/provider';
 import type { ID_PLACEHOLDERS } from './screens/screen-definition';
 
@@ -8,7 +8,7 @@ export const DEMO_TIME = '2027-01-12T23:50:00.000Z';
 
 export type RecordIds = Record<keyof typeof ID_PLACEHOLDERS, string>;
 
-export function createDemoAccount(server: DevServer, login: string): Promise<Account> {
+export function createDemoAccount(server: ServerConnection, login: string): Promise<Account> {
   return createAccountSession(server, `${login}@example.org`);
 }
 
@@ -19,7 +19,7 @@ async function getFirstItem({ api }: Account, url: string) {
   return item;
 }
 
-export async function findRecordIds(server: DevServer): Promise<RecordIds> {
+export async function findRecordIds(server: ServerConnection): Promise<RecordIds> {
   const coordinator = await createDemoAccount(server, 'grace');
   const worker = await createDemoAccount(server, 'mia');
   const clockedInWorker = await createDemoAccount(server, 'sione');

@@ -1,37 +1,27 @@
 import { test as baseTest, expect } from '@playwright/test';
-import { startDevServer, type DevServer } from '../support/dev-server';
 import { PREVIEW_URL } from '../support/preview-page';
 import { createApiControl } from './api-control';
 import { AppDriver } from './app-driver';
 import { collectConsoleProblems } from './console-messages';
-import { DEMO_TIME, findRecordIds, type RecordIds } from './demo-records';
-import { writeLongText } from './long-text';
+import { DEMO_TIME } from './demo-records';
+import { connectToSharedDemo, type Demo } from './demo-servers';
 
 export interface DemoOptions {
   hasLongText: boolean;
 }
 
 interface WorkerFixtures extends DemoOptions {
-  demo: { server: DevServer; recordIds: RecordIds };
+  demo: Demo;
 }
 
-/** The tests of one worker process share a demo server, so none of them may change its records. */
+/** All tests share a demo server, so none of them may change its records. */
 export const test = baseTest.extend<{ app: AppDriver }, WorkerFixtures>({
   hasLongText: [false, { option: true, scope: 'worker' }],
   colorScheme: 'dark',
 
   demo: [
-    async ({ hasLongText }, provide) => {
-      const server = await startDevServer({ hasDemoData: true, env: { START_TIME: DEMO_TIME } });
-      try {
-        const recordIds = await findRecordIds(server);
-        if (hasLongText) await writeLongText(server, recordIds);
-        await provide({ server, recordIds });
-      } finally {
-        await server.stop();
-      }
-    },
-    { scope: 'worker', timeout: 120_000 },
+    ({ hasLongText }, provide) => provide(connectToSharedDemo(hasLongText)),
+    { scope: 'worker' },
   ],
 
   async app({ page, demo: { server, recordIds } }, provide) {

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { DevServer } from '../support/dev-server';
+import type { ServerConnection } from '../support/dev-server';
 import { createDemoAccount, type RecordIds } from './demo-records';
 
 const NAME_SUFFIX = 'Aaliyah-Marguerite Wolfeschlegelsteinhausenbergerdorff';
@@ -10,7 +10,7 @@ const LONG_NOTE = [
 ].join(' ');
 
 /** Lengthens every name and address of the demo organization, and the notes of the captured records. */
-export async function writeLongText(server: DevServer, recordIds: RecordIds): Promise<void> {
+export async function writeLongText(server: ServerConnection, recordIds: RecordIds): Promise<void> {
   const { api } = await createDemoAccount(server, 'grace');
   await api.patch('/organization', {
     name: 'Greater Western Sydney and Blue Mountains Community Disability Support Cooperative',

@@ -9,6 +9,7 @@ export default defineConfig<object, DemoOptions>({
   ...baseConfig,
   testDir: '.',
   outputDir: path.join(ROOT_DIRECTORY, 'test-results/screenshots'),
+  globalSetup: './demo-servers.ts',
   fullyParallel: true,
   workers: '100%',
   projects: [

@@ -68,3 +68,6 @@ export async function startDevServer({ hasDemoData = false, env = {} } = {}) {
 }
 
 export type DevServer = Awaited<ReturnType<typeof startDevServer>>;
+
+/** A server that another process may have started. */
+export type ServerConnection = Omit<DevServer, 'stop'>;

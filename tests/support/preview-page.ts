@@ -1,7 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import type { Page } from '@playwright/test';
 import type { Session } from '@/api/generated';
-import type { DevServer } from './dev-server';
+import type { ServerConnection } from './dev-server';
 
 export const PREVIEW_PORT = 8090;
 
@@ -30,7 +30,7 @@ function serializePersistedState(state: object) {
 /** Opens the preview at `path` on a phone with no stored data but, if given, `session` and `theme`. */
 export async function openPreview(
   page: Page,
-  server: DevServer,
+  server: ServerConnection,
   {
     session,
     path = '/',

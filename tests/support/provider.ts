@@ -1,21 +1,21 @@
 import { randomUUID } from 'node:crypto';
 import type { Client, Session, Shift } from '@/api/generated';
-import { createApiCaller, type DevServer } from './dev-server';
+import { createApiCaller, type ServerConnection } from './dev-server';
 
 export const CLIENT_COORDINATES = { lat: -33.8688, lng: 151.2093 };
 
-function toAccount(server: DevServer, session: Session) {
+function toAccount(server: ServerConnection, session: Session) {
   return { ...session.user, session, api: createApiCaller(server.baseUrl, session.token) };
 }
 
 export type Account = ReturnType<typeof toAccount>;
 
-export async function createAccountSession(server: DevServer, email: string) {
+export async function createAccountSession(server: ServerConnection, email: string) {
   return toAccount(server, await server.anonymous.post('/dev/sessions', { email }));
 }
 
 /** A new organization with only its coordinator, Grace Nguyen. Everything else goes through the API. */
-export async function createEmptyProvider(server: DevServer, timeZone = 'Australia/Sydney') {
+export async function createEmptyProvider(server: ServerConnection, timeZone = 'Australia/Sydney') {
   const coordinator = toAccount(
     server,
     (await server.anonymous.post('/dev/organizations', { timeZone })).coordinator,
@@ -46,7 +46,7 @@ export async function createEmptyProvider(server: DevServer, timeZone = 'Austral
 }
 
 /** Adds the worker Mia Tran and her client Jack W. */
-export async function createProvider(server: DevServer, timeZone?: string) {
+export async function createProvider(server: ServerConnection, timeZone?: string) {
   const provider = await createEmptyProvider(server, timeZone);
   const worker = await provider.createUser({ name: 'Mia Tran' });
   const client = await provider.createClient({ preferredName: 'Jack W.' });

@@ -1,3 +1,4 @@
+import type { Page } from '@playwright/test';
 import { ROUTES } from '@/constants/routes';
 import { fillField, ID_PLACEHOLDERS as IDS, type ScreenDefinition } from './screen-definition';
 
@@ -31,12 +32,18 @@ export const COORDINATOR_SCREENS: ScreenDefinition[] = [
     sheets: { reject: [/^Reject\b/] },
   },
   { ...LIST, name: 'approvals-incidents', path: ROUTES.approvals('incidents') },
+  ...(['requests', 'timesheets', 'leave', 'incidents'] as const).map((queue) => ({
+    ...COORDINATOR,
+    name: `approvals-${queue}-history`,
+    path: ROUTES.approvals(queue),
+    steps: [(page: Page) => page.getByRole('radio', { name: 'History' }).click()],
+  })),
   { ...COORDINATOR, name: 'broadcast', path: ROUTES.newBroadcast, fieldErrorSteps: ['Send alert'] },
   {
     ...LIST,
     name: 'team-roster',
     path: ROUTES.teamRoster,
-    sheets: { worker: ['Worker'], status: ['Status'] },
+    sheets: { worker: ['Filter by worker'], status: ['Filter by status'] },
   },
   {
     ...RECORD,
@@ -50,13 +57,24 @@ export const COORDINATOR_SCREENS: ScreenDefinition[] = [
     path: ROUTES.manageShift(IDS.neverClockedShift),
     sheets: { 'manual-clock': [/^Record/] },
   },
-  { ...COORDINATOR, name: 'manage-shift-completed', path: ROUTES.manageShift(IDS.approvedShift) },
+  {
+    ...COORDINATOR,
+    name: 'manage-shift-completed',
+    path: ROUTES.manageShift(IDS.approvedShift),
+    sheets: { 'send-back': ['Send back'] },
+  },
   {
     ...COORDINATOR,
     name: 'new-shift',
     path: ROUTES.newShift,
     sheets: { client: [/^Client, /] },
     fieldErrorSteps: ['Create shift'],
+  },
+  {
+    ...COORDINATOR,
+    name: 'new-shift-repeating',
+    path: `${ROUTES.newShift}?copyOf=${IDS.laterShift}`,
+    steps: [(page) => page.getByRole('switch', { name: 'Repeat' }).click()],
   },
   { ...RECORD, name: 'edit-shift', path: ROUTES.editShift(IDS.laterShift) },
   {
