@@ -10,6 +10,7 @@ import { parseConfig } from './config.ts';
 import type { AppContext } from './context.ts';
 import { openDatabase } from './database/connection.ts';
 import { startJobs } from './jobs/scheduler.ts';
+import { resolvePendingPhotos } from './services/photos.ts';
 
 const SHUTDOWN_TIMEOUT_MS = 10_000;
 
@@ -24,6 +25,8 @@ async function runServer(): Promise<void> {
     mailer: createSmtpMailer(config),
     photoStorage: createDiskPhotoStorage(photoDirectory),
   };
+
+  await resolvePendingPhotos(context);
 
   const shutdownSignal = Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
   const server = createApp(context).listen(config.port, config.host);

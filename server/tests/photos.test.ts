@@ -4,6 +4,7 @@ import sharp from 'sharp';
 import { describe, expect, it, vi } from 'vitest';
 import { assignments } from '../src/database/schema/clients.ts';
 import { photos } from '../src/database/schema/photos.ts';
+import { resolvePendingPhotos } from '../src/services/photos.ts';
 import { createProvider } from './support/factories.ts';
 import { createImage, setUpIncident, uploadPhoto } from './support/incident-setup.ts';
 
@@ -119,6 +120,30 @@ describe('POST /photos', () => {
     expect(response.body.message).toBe('That photo is too large. The limit is 50 megapixels.');
   });
 
+  it.each([
+    ['an interlaced PNG', () => createImage(3000, 2700).png({ progressive: true })],
+    ['a progressive JPEG', () => createImage(3000, 2700).jpeg({ progressive: true })],
+    ['a 16-bit PNG', () => createImage(3000, 2700).toColourspace('rgb16').png()],
+  ])('names the lower limit for %s of 8.1 megapixels', async (_label, createLargeImage) => {
+    const { upload } = await setUpPhotos();
+
+    const response = await upload(await createLargeImage().toBuffer()).expect(413);
+
+    expect(response.body.message).toBe(
+      'That photo is too large. The limit is 8 megapixels for an interlaced, progressive or 16-bit image. Save it as a standard JPEG.',
+    );
+  });
+
+  it('names the limit for a side of 10,001 pixels', async () => {
+    const { upload } = await setUpPhotos();
+
+    const response = await upload(await createImage(10_001, 10).png().toBuffer()).expect(413);
+
+    expect(response.body.message).toBe(
+      'That photo is too large. The limit is 10,000 pixels on each side.',
+    );
+  });
+
   it('rejects a file over 10 MB', async () => {
     const { upload } = await setUpPhotos();
 
@@ -229,4 +254,35 @@ describe('GET /photos/:id', () => {
       await worker.api.get(body.url).expect(status);
     },
   );
+});
+
+describe('resolvePendingPhotos', () => {
+  it('deletes a file whose row was never committed', async () => {
+    const { server, countStored } = await setUpPhotos();
+    await server.context.photoStorage.writePhoto('interrupted', JPEG);
+
+    await resolvePendingPhotos(server.context);
+
+    expect(countStored()).toEqual({ fileCount: 0, rowCount: 0 });
+  });
+
+  it('keeps a file whose row was committed before its confirmation', async () => {
+    const { server, upload, countStored } = await setUpPhotos();
+    vi.spyOn(server.context.photoStorage, 'confirmPhoto').mockResolvedValueOnce();
+    await upload().expect(201);
+
+    await resolvePendingPhotos(server.context);
+
+    expect(countStored()).toEqual({ fileCount: 1, rowCount: 1 });
+  });
+
+  it('keeps a confirmed file when an older database lacks its row', async () => {
+    const { server, upload, countStored } = await setUpPhotos();
+    await upload().expect(201);
+    server.database.delete(photos).run();
+
+    await resolvePendingPhotos(server.context);
+
+    expect(countStored()).toEqual({ fileCount: 1, rowCount: 0 });
+  });
 });

@@ -1,18 +1,14 @@
 import { encodePhoto } from '../adapters/photo-encoder.ts';
-import type { RequestContext } from '../context.ts';
+import type { AppContext, RequestContext } from '../context.ts';
 import { createId } from '../database/columns.ts';
 import { MAX_PHOTOS_PER_RECORD } from '../domain/limits.ts';
 import { BusinessRuleError } from '../errors.ts';
 import type { FileContent, UploadedFile } from '../files.ts';
 import { assertPhotoUploadPermitted, requireVisiblePhoto } from '../policies/photos.ts';
 import { requireClient } from '../policies/records.ts';
+import { updateClientRow } from '../repositories/client-directory.ts';
 import { findStoredResponse } from '../repositories/idempotent-writes.ts';
-import {
-  countPhotos,
-  getPhotoUrl,
-  insertPhoto,
-  updateClientPhotoUrl,
-} from '../repositories/photos.ts';
+import { countPhotos, getPhotoUrl, hasPhoto, insertPhoto } from '../repositories/photos.ts';
 import type { Photo, UploadPhotoBody } from '../schemas/photos.ts';
 import { recordAuditEvent } from './audit.ts';
 import { createOnce, type CreateResult } from './idempotency.ts';
@@ -35,7 +31,7 @@ function assertBelowPhotoLimit(
 
 function setClientPhoto(context: RequestContext, clientId: string, photoUrl: string): void {
   const client = requireClient(context, clientId);
-  updateClientPhotoUrl(context.database, context.organization.id, clientId, photoUrl);
+  updateClientRow(context.database, context.organization.id, clientId, { photoUrl });
   recordAuditEvent(context, {
     action: 'client.updated',
     entityId: clientId,
@@ -61,6 +57,23 @@ function storePhotoRecord(context: RequestContext, id: string, body: UploadPhoto
   return { ...photo, url };
 }
 
+/** Keeps a written file only when its row was committed. */
+function resolvePendingPhoto(
+  { database, photoStorage }: AppContext,
+  photoId: string,
+): Promise<void> {
+  return hasPhoto(database, photoId)
+    ? photoStorage.confirmPhoto(photoId)
+    : photoStorage.deletePhoto(photoId);
+}
+
+/** Cleans up after uploads that a crash interrupted. Call it before the server accepts requests. */
+export async function resolvePendingPhotos(context: AppContext): Promise<void> {
+  for (const photoId of await context.photoStorage.listPendingPhotoIds()) {
+    await resolvePendingPhoto(context, photoId);
+  }
+}
+
 export async function uploadPhoto(
   context: RequestContext,
   body: UploadPhotoBody,
@@ -82,16 +95,14 @@ export async function uploadPhoto(
 
   const jpeg = await encodePhoto(file.content);
   const photoId = createId();
-  let result: CreateResult<Photo> | undefined;
   try {
     // The file is written first, so that a committed row always has one.
     await photoStorage.writePhoto(photoId, jpeg);
-    result = createOnce(context, OPERATION, clientTempId, () =>
+    return createOnce(context, OPERATION, clientTempId, () =>
       storePhotoRecord(context, photoId, body),
     );
-    return result;
   } finally {
-    if (!result || result.isDuplicate) await photoStorage.deletePhoto(photoId);
+    await resolvePendingPhoto(context, photoId);
   }
 }
 
