@@ -133,7 +133,7 @@ describe('a file that cannot be imported', () => {
     [
       'no header',
       Papa.unparse(ROWS),
-      'No row has the headings “Preferred name”, “Date of birth” and “Address”. Add them, or start from the template.',
+      'No row has the headings “Preferred name”, “Date of birth” and “Address”. Put them in the first row, or start from the template.',
     ],
     [
       'a missing column',

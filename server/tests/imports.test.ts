@@ -37,6 +37,19 @@ describe('POST /imports/clients', () => {
     });
   });
 
+  it.each([
+    ['Peanuts,Epilepsy', 'Epilepsy\nAllergies: Peanuts'],
+    ['Peanuts,', 'Allergies: Peanuts'],
+    [',Epilepsy', 'Epilepsy'],
+  ])('merges the Allergies and Medical alerts cells %j', async (cells, medicalAlerts) => {
+    const { server, coordinator } = await setUpProvider();
+    const content = `Name,DOB,Address,Allergies,Medical alerts\nZoë,4/3/1998,1 High St,${cells}\n`;
+
+    await uploadFile(coordinator, '/imports/clients', content).expect(200);
+
+    expect(server.database.select().from(clients).all().at(-1)).toMatchObject({ medicalAlerts });
+  });
+
   it('saves nothing in a preview', async () => {
     const { server, coordinator } = await setUpProvider();
 

@@ -83,15 +83,39 @@ export const CLIENT_COLUMNS: ImportColumn[] = [
     aliases: ['Lng', 'Lon', 'Long'],
     parseCell: parseDegreesCell,
   },
-  { field: 'supportNeeds', heading: 'Support needs', aliases: ['Needs', 'Supports'] },
-  { field: 'communication', heading: 'Communication', aliases: ['Communication needs'] },
+  {
+    field: 'supportNeeds',
+    heading: 'Support needs',
+    aliases: ['Needs', 'Supports'],
+    isMerged: true,
+  },
+  {
+    field: 'communication',
+    heading: 'Communication',
+    aliases: ['Communication needs'],
+    isMerged: true,
+  },
   {
     field: 'medicalAlerts',
     heading: 'Medical alerts',
-    aliases: ['Medical alert', 'Medical', 'Alerts', 'Allergies'],
+    aliases: [
+      'Medical alert',
+      'Medical',
+      'Medical conditions',
+      'Medical notes',
+      'Alerts',
+      'Allergies',
+      'Allergy',
+    ],
+    isMerged: true,
   },
-  { field: 'emergencyContact', heading: 'Emergency contact', aliases: ['Next of kin'] },
-  { field: 'goals', heading: 'Goals', aliases: ['Goal', 'NDIS goals'] },
+  {
+    field: 'emergencyContact',
+    heading: 'Emergency contact',
+    aliases: ['Next of kin'],
+    isMerged: true,
+  },
+  { field: 'goals', heading: 'Goals', aliases: ['Goal', 'NDIS goals'], isMerged: true },
 ];
 
 export const USER_COLUMNS: ImportColumn[] = [

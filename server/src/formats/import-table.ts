@@ -10,11 +10,13 @@ export interface ImportColumn {
   field: string;
   /** The template's heading. */
   heading: string;
-  /** Other headings for the column. When a file has several, the earliest listed is used. */
+  /** Other headings for the column. Unless `isMerged`, the earliest listed that a file has is used. */
   aliases: string[];
   /** The headings of columns that are joined when the file has no single column for the field. */
   parts?: string[][];
   isRequired?: boolean;
+  /** Reads every column of the file that matches, so that none of their text is dropped. */
+  isMerged?: boolean;
   /** Called for a cell that is not blank. Without it, the value is the text. */
   parseCell?(cell: string): ParsedCell;
 }
@@ -23,6 +25,8 @@ export interface MatchedColumn extends ImportColumn {
   /** The heading as the file spells it. */
   fileHeading: string;
   cellIndexes: number[];
+  /** The file's heading for each of `cellIndexes`. */
+  cellHeadings: string[];
 }
 
 export interface ImportTable {
@@ -42,6 +46,15 @@ interface HeaderCandidate {
   missingColumns: ImportColumn[];
 }
 
+/** Text pasted from other programs can hold no-break spaces and invisible characters. */
+function cleanText(text = ''): string {
+  return text
+    .replaceAll('\u00A0', ' ')
+    .replace(/(?![\n\t])[\p{Cc}\u200B\uFEFF]/gu, '')
+    .trim()
+    .normalize('NFC');
+}
+
 /** "D.O.B. (dd/mm/yyyy) *" and "dob" give the same key. */
 function toHeadingKey(heading: string): string {
   return normalizeSearchText(heading.slice(0, 100))
@@ -49,19 +62,32 @@ function toHeadingKey(heading: string): string {
     .replace(/[^a-z0-9]/g, '');
 }
 
+/** The indexes in `keys` of those of `headings` that are present, in the order of `headings`. */
+function listHeadingIndexes(keys: string[], headings: string[]): number[] {
+  return headings
+    .map((heading) => keys.indexOf(toHeadingKey(heading)))
+    .filter((index) => index >= 0);
+}
+
+/** The indexes of the cells that `column` reads; empty when the file lacks the column. */
+function listCellIndexes(
+  keys: string[],
+  { heading, aliases, parts = [], isMerged }: ImportColumn,
+): number[] {
+  const indexes = listHeadingIndexes(keys, [heading, ...aliases]);
+  if (indexes.length > 0) return isMerged ? indexes : indexes.slice(0, 1);
+
+  const partIndexes = parts.flatMap((headings) => listHeadingIndexes(keys, headings).slice(0, 1));
+  return partIndexes.length === parts.length ? partIndexes : [];
+}
+
 function matchColumns({ cells }: SheetRow, columns: ImportColumn[]): MatchedColumn[] {
   const keys = cells.map(toHeadingKey);
-  const findCellIndex = (headings: string[]): number =>
-    headings.map((heading) => keys.indexOf(toHeadingKey(heading))).find((index) => index >= 0) ??
-    -1;
-
   return columns.flatMap((column) => {
-    const cellIndex = findCellIndex([column.heading, ...column.aliases]);
-    const cellIndexes =
-      cellIndex < 0 && column.parts ? column.parts.map(findCellIndex) : [cellIndex];
-    if (cellIndexes.includes(-1)) return [];
-    const fileHeading = cellIndexes.map((index) => cells[index]?.trim()).join(' and ');
-    return [{ ...column, cellIndexes, fileHeading }];
+    const cellIndexes = listCellIndexes(keys, column);
+    if (cellIndexes.length === 0) return [];
+    const cellHeadings = cellIndexes.map((index) => cleanText(cells[index]));
+    return [{ ...column, cellIndexes, cellHeadings, fileHeading: cellHeadings.join(' and ') }];
   });
 }
 
@@ -98,7 +124,9 @@ function requireHeader(sheets: Sheet[], columns: ImportColumn[]): HeaderCandidat
 
   const missingHeadings = formatList(best.missingColumns.map((column) => column.heading));
   if (best.columns.length === 0) {
-    rejectFile(`No row has the headings ${missingHeadings}. Add them, or start from the template.`);
+    rejectFile(
+      `No row has the headings ${missingHeadings}. Put them in the first row, or start from the template.`,
+    );
   }
   if (best.missingColumns.length > 0) {
     rejectFile(
@@ -157,13 +185,15 @@ export async function readImportTable(
   };
 }
 
-/** Text pasted from other programs can hold no-break spaces and invisible characters. */
-export function getCellText(row: SheetRow, { cellIndexes }: MatchedColumn): string {
-  return cellIndexes
-    .map((index) => row.cells[index]?.trim())
-    .join(' ')
-    .replaceAll('\u00A0', ' ')
-    .replace(/(?![\n\t])[\p{Cc}\u200B\uFEFF]/gu, '')
-    .trim()
-    .normalize('NFC');
+/** Each merged cell after the first goes on its own line, under the file's heading for it. */
+export function getCellText(
+  row: SheetRow,
+  { cellIndexes, cellHeadings, isMerged }: MatchedColumn,
+): string {
+  const texts = cellIndexes.map((index) => cleanText(row.cells[index]));
+  if (!isMerged) return texts.join(' ').trim();
+  return texts
+    .map((text, index) => (text && index > 0 ? `${cellHeadings[index]}: ${text}` : text))
+    .filter(Boolean)
+    .join('\n');
 }
