@@ -4,6 +4,7 @@ import { toLocalDate } from '@domain/time-zone';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import type { ClockEvent, TimesheetConcern, TimesheetDetail } from '@/api/generated';
+import { createTimesheetDecision } from '@/components/records/decisions/decisions';
 import { DAYLIGHT_SAVING_NOTE } from '@/components/records/TimesheetCard';
 import { AppText, Badge, Button, Column, Icon, Panel, Row, Touchable } from '@/components/ui';
 import { ROUTES } from '@/constants/routes';
@@ -11,14 +12,16 @@ import { formatDay, formatMinutes } from '@/lib/format/dates';
 import { formatDistance } from '@/lib/format/shifts';
 import { useTimeZone } from '@/lib/hooks/use-app';
 import { useToday } from '@/lib/hooks/use-now';
-import { CardHeader, CardNote, DecisionButtons, DecisionRecord, STATUS_BADGES } from './CardParts';
-import { createTimesheetDecision } from './decisions';
+import { CardHeader, CardNote } from './CardParts';
+import { DecisionButtons } from './DecisionButtons';
+import { DecisionRecord, STATUS_BADGES } from './DecisionRecord';
 import { useQueueActions } from './QueueActionsProvider';
 import { TimeComparison } from './TimeComparison';
 
 const CONCERN_LABELS: Record<Exclude<TimesheetConcern, 'flagged'>, string> = {
   adjusted: 'Times changed',
   late_finish: 'Finished late',
+  overlapping: 'Overlaps another timesheet',
   resubmitted: 'Submitted again',
 };
 

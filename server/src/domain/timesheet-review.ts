@@ -5,7 +5,13 @@ import type { Period } from './period.ts';
 import { validateRequiredText, validateTextLength } from './text.ts';
 import { isTimesheetAdjusted, type ClockedTimes } from './timesheet.ts';
 
-export const TIMESHEET_CONCERNS = ['flagged', 'adjusted', 'late_finish', 'resubmitted'] as const;
+export const TIMESHEET_CONCERNS = [
+  'flagged',
+  'adjusted',
+  'late_finish',
+  'overlapping',
+  'resubmitted',
+] as const;
 export type TimesheetConcern = (typeof TIMESHEET_CONCERNS)[number];
 
 // A forgotten clock-out has no flag and no adjustment, yet can claim many unworked hours.
@@ -14,6 +20,8 @@ const LATE_FINISH_MINUTES = 30;
 export interface ReviewedClaim extends Period, ClockedTimes {
   shiftEnd: Instant;
   hasFlaggedClockEvent: boolean;
+  /** Another of the worker's timesheets claims some of the same minutes. */
+  isOverlapping: boolean;
   isResubmitted: boolean;
 }
 
@@ -23,6 +31,7 @@ export function listTimesheetConcerns(claim: ReviewedClaim): TimesheetConcern[] 
     flagged: claim.hasFlaggedClockEvent,
     adjusted: isTimesheetAdjusted(claim, claim),
     late_finish: calculateMinutesBetween(claim.shiftEnd, claim.end) > LATE_FINISH_MINUTES,
+    overlapping: claim.isOverlapping,
     resubmitted: claim.isResubmitted,
   };
   return TIMESHEET_CONCERNS.filter((concern) => hasConcern[concern]);

@@ -9,6 +9,7 @@ import { shifts } from '../database/schema/shifts.ts';
 import { timesheets } from '../database/schema/timesheets.ts';
 import { users } from '../database/schema/users.ts';
 import type { Instant } from '../domain/instant.ts';
+import { MAX_SHIFT_HOURS } from '../domain/limits.ts';
 import type { ClockedTimes } from '../domain/timesheet.ts';
 import type { PageRequest } from '../schemas/pagination.ts';
 import { matchIds } from './conditions.ts';
@@ -21,6 +22,7 @@ export interface TimesheetListing extends TimesheetRecord, ClockedTimes {
   clientName: string;
   shiftEnd: Instant;
   hasFlaggedClockEvent: boolean;
+  isOverlapping: boolean;
 }
 
 /** The part of a listing that bulk approval assesses. */
@@ -34,6 +36,19 @@ const earliestShiftFirst = defineKeyset(timesheets.shiftStart, timesheets.id, 'a
 const latestDecisionFirst = defineKeyset(timesheets.reviewedAt, timesheets.id, 'desc');
 
 const hasFlaggedClockEvent = sql`exists (select 1 from ${clockEvents} where ${clockEvents.shiftId} = ${shifts.id} and ${clockEvents.flags} <> '[]')`;
+// The bounds on `shiftStart` limit the search of timesheets_worker to the neighbouring shifts.
+const others = alias(timesheets, 'others');
+const isOverlapping = sql`exists (
+  select 1 from ${timesheets} as ${others}
+  where ${others.orgId} = ${timesheets.orgId}
+    and ${others.workerId} = ${timesheets.workerId}
+    and ${others.status} in ('submitted', 'approved')
+    and ${others.shiftStart} >= date(${timesheets.start}, ${`-${MAX_SHIFT_HOURS} hours`})
+    and ${others.shiftStart} < date(${timesheets.end}, '+1 hour', '+1 day')
+    and ${others.shiftId} <> ${timesheets.shiftId}
+    and ${others.start} < ${timesheets.end}
+    and ${others.end} > ${timesheets.start}
+)`;
 const isOrganizationTimesheet = eq(timesheets.orgId, sql.placeholder('orgId'));
 const isSubmitted = and(isOrganizationTimesheet, eq(timesheets.status, 'submitted'));
 const rowLimit = toRowLimit(sql.placeholder('rowCount'));
@@ -49,6 +64,7 @@ function selectListings(database: Database) {
       clockInAt: shifts.clockInAt,
       clockOutAt: shifts.clockOutAt,
       hasFlaggedClockEvent: sql`${hasFlaggedClockEvent}`.mapWith(Boolean),
+      isOverlapping: sql`${isOverlapping}`.mapWith(Boolean),
     })
     .from(timesheets)
     .innerJoin(shifts, eq(shifts.id, timesheets.shiftId))
@@ -96,7 +112,14 @@ const getPageQueries = definePreparedQuery((database, hasCursor: boolean) => {
         })
         .from(timesheets)
         .innerJoin(shifts, eq(shifts.id, timesheets.shiftId))
-        .where(and(isSubmitted, not(hasFlaggedClockEvent), earliestShiftFirst.isAfter(cursor)))
+        .where(
+          and(
+            isSubmitted,
+            not(hasFlaggedClockEvent),
+            not(isOverlapping),
+            earliestShiftFirst.isAfter(cursor),
+          ),
+        )
         .orderBy(...earliestShiftFirst.orderBy)
         .limit(rowLimit),
     ),
@@ -137,7 +160,7 @@ export function listDecidedTimesheets(
   });
 }
 
-/** Returns up to `limit + 1` submitted timesheets with no flagged clock event, earliest shift first. */
+/** Returns up to `limit + 1` submitted timesheets with no flag or overlap, earliest shift first. */
 export function listUnflaggedClaims(
   database: Database,
   orgId: string,

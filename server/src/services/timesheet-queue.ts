@@ -18,7 +18,11 @@ import { toTimesheet } from './timesheets.ts';
 
 export function listConcerns(
   claim: TimesheetClaim,
-  { status, hasFlaggedClockEvent }: Pick<TimesheetListing, 'status' | 'hasFlaggedClockEvent'>,
+  {
+    status,
+    hasFlaggedClockEvent,
+    isOverlapping,
+  }: Pick<TimesheetListing, 'status' | 'hasFlaggedClockEvent' | 'isOverlapping'>,
 ): TimesheetConcern[] {
   const { start, end, shiftEnd, clockInAt, clockOutAt } = claim;
   const isResubmitted = status === 'submitted' && claim.reviewedAt !== null;
@@ -29,6 +33,7 @@ export function listConcerns(
     clockInAt,
     clockOutAt,
     hasFlaggedClockEvent,
+    isOverlapping,
     isResubmitted,
   });
 }
