@@ -144,6 +144,16 @@ describe('POST /shifts/:id/clock-correction-requests', () => {
     expect(body.isClockCorrectionRequested).toBe(false);
   });
 
+  it("accepts a request for the clock-out after the worker's own clock-in answered the first", async () => {
+    const { worker, createShift, sendClockEvent } = await setUpWorkedShifts();
+    const shift = createShift();
+    await worker.api.post(`/shifts/${shift.id}/clock-correction-requests`, {}).expect(201);
+
+    await sendClockEvent(shift, 'in', shift.start);
+
+    await worker.api.post(`/shifts/${shift.id}/clock-correction-requests`, {}).expect(201);
+  });
+
   it('refuses a second request while the first is unanswered', async () => {
     const { worker, createShift } = await setUpWorkedShifts(AFTER_SHIFT);
     const { id } = createShift();

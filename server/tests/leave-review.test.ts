@@ -92,7 +92,7 @@ describe('POST /leave/:id/review', () => {
     ).toMatchObject([
       {
         kind: 'leave_rejected',
-        body: 'Annual leave, Mon 18 Jan – Wed 20 Jan. Too busy.',
+        body: 'Annual leave · Mon 18 Jan – Wed 20 Jan · Too busy',
         linkId: leaveId,
       },
     ]);

@@ -42,6 +42,16 @@ describe('extendShiftSeries', () => {
     expect(listAlertTitles(worker.id)).toEqual(['You have a new repeating shift']);
   });
 
+  it('creates an occurrence open when it falls in leave that was approved earlier', async () => {
+    const { coordinator, worker, runJobOn, listShifts } = await setUpEndlessSeries();
+    const leave = { type: 'annual', startDate: '2027-07-12', endDate: '2027-07-12' };
+    await coordinator.api.post(`/users/${worker.id}/leave`, leave).expect(201);
+
+    await runJobOn('2027-01-25');
+
+    expect(listShifts().slice(26)).toMatchObject([{ status: 'open' }, { status: 'assigned' }]);
+  });
+
   it('creates an open shift instead of a missing assignment', async () => {
     const { server, runJobOn, getShift } = await setUpEndlessSeries();
     server.database.delete(assignments).run();
@@ -72,6 +82,36 @@ describe('ending access', () => {
     expect((await coordinator.api.get(url)).body.workerId).toBeNull();
   });
 
+  it('clears a worker who is made a coordinator from the series', async () => {
+    const { coordinator, worker, url } = await setUpEndlessSeries();
+
+    await coordinator.api.patch(`/users/${worker.id}`, { role: 'coordinator' }).expect(200);
+
+    expect((await coordinator.api.get(url)).body.workerId).toBeNull();
+  });
+
+  it("keeps a deactivated client's future occurrences out of Past Shifts", async () => {
+    const { server, coordinator, worker, client } = await setUpEndlessSeries();
+    await coordinator.api.patch(`/clients/${client.id}`, { active: false }).expect(200);
+    server.setTime('2027-01-12T09:00+11:00');
+
+    const { body } = await worker.api.get('/shifts/past');
+
+    expect(body.items).toMatchObject([{ start: '2027-01-10T22:00:00.000Z', status: 'cancelled' }]);
+  });
+
+  it("resumes a reactivated client's series from an earlier shift", async () => {
+    const { server, coordinator, client, url, getShift } = await setUpEndlessSeries();
+    server.setTime('2027-01-12T09:00+11:00');
+    await coordinator.api.patch(`/clients/${client.id}`, { active: false }).expect(200);
+    await coordinator.api.patch(`/clients/${client.id}`, { active: true }).expect(200);
+
+    const changes = { fromShiftId: getShift('2027-01-11').id, version: 2, endDate: null };
+    await coordinator.api.patch(url, changes).expect(200);
+
+    expect(getShift('2027-01-18').status).toBe('assigned');
+  });
+
   it('creates no further shift for a deactivated client', async () => {
     const { coordinator, client, runJobOn, listShifts } = await setUpEndlessSeries();
     await coordinator.api.patch(`/clients/${client.id}`, { active: false }).expect(200);
@@ -79,5 +119,30 @@ describe('ending access', () => {
     await runJobOn('2027-03-01');
 
     expect(listShifts()).toHaveLength(26);
+  });
+});
+
+describe('a change of time zone from Sydney to Perth', () => {
+  it('keeps the instant of an existing shift, and creates later ones at 9:00 am in Perth', async () => {
+    const { coordinator, runJobOn, listShifts } = await setUpEndlessSeries();
+    await coordinator.api.patch('/organization', { timeZone: 'Australia/Perth' }).expect(200);
+
+    await runJobOn('2027-01-18');
+
+    expect(listShifts().slice(25)).toMatchObject([
+      { start: '2027-07-04T23:00:00.000Z' },
+      { start: '2027-07-12T01:00:00.000Z' },
+    ]);
+  });
+
+  it('moves an existing shift to 9:00 am in Perth when the series is saved again', async () => {
+    const { coordinator, url, getShift } = await setUpEndlessSeries();
+    await coordinator.api.patch('/organization', { timeZone: 'Australia/Perth' }).expect(200);
+
+    await coordinator.api
+      .patch(url, { fromShiftId: getShift('2027-01-18').id, version: 1 })
+      .expect(200);
+
+    expect(getShift('2027-01-18').start).toBe('2027-01-18T01:00:00.000Z');
   });
 });

@@ -28,7 +28,7 @@ describe('POST /shifts/:id/release', () => {
       {
         kind: 'shift_released',
         linkId: id,
-        body: 'Jack W., Mon 11 Jan, 9:00 am – 1:00 pm. Reason: Flu.',
+        body: 'Jack W. · Mon 11 Jan, 9:00 am – 1:00 pm · Flu',
       },
     ]);
   });
@@ -160,7 +160,7 @@ describe('POST /shifts/:id/alert-workers', () => {
 
     expect([listAlerts(worker), listAlerts(otherWorker)]).toMatchObject([
       [],
-      [{ body: 'Tue 12 Jan, 9:00 am – 1:00 pm in Marrickville. Request it if you can work it.' }],
+      [{ body: 'Tue 12 Jan, 9:00 am – 1:00 pm · Marrickville' }],
     ]);
   });
 

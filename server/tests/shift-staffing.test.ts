@@ -41,7 +41,7 @@ describe('cancelShifts', () => {
     expect(listAlerts(worker)).toMatchObject([
       {
         title: '3 of your shifts were cancelled',
-        body: 'The first is Tue 12 Jan, 9:00 am – 1:00 pm. Moved interstate.',
+        body: 'From Tue 12 Jan, 9:00 am – 1:00 pm · Moved interstate',
       },
     ]);
   });

@@ -27,6 +27,11 @@ export function formatTime(instant: Instant, timeZone: string): string {
   return formatLocalTime(toLocalDateTime(instant, timeZone).time);
 }
 
+/** "Mon 11 Jan, 9:00 am" */
+export function formatDateTime(instant: Instant, timeZone: string): string {
+  return `${formatLocalDate(toLocalDate(instant, timeZone))}, ${formatTime(instant, timeZone)}`;
+}
+
 /** "9:00 am – 1:00 pm", or "10:00 pm – Wed 6:00 am" when the end is on a later date. */
 export function formatTimeRange(start: Instant, end: Instant, timeZone: string): string {
   const endDate = toLocalDate(end, timeZone);

@@ -2,10 +2,9 @@ import type { RequestContext } from '../context.ts';
 import { requireRecord } from '../errors.ts';
 import { findAssignment } from '../repositories/assignments.ts';
 import { findIncident, type IncidentListing } from '../repositories/incidents.ts';
-import { findShift } from '../repositories/shifts.ts';
 import type { CreateIncidentBody } from '../schemas/incidents.ts';
 import { assertOwnerOrCoordinator, requireClient } from './records.ts';
-import { requireHeldShift } from './shifts.ts';
+import { requireHeldShift, requireShift } from './shifts.ts';
 
 export function requireVisibleIncident(
   { database, organization, caller }: RequestContext,
@@ -23,7 +22,7 @@ export function assertIncidentLinksPermitted(
 ): void {
   const { database, organization, caller } = context;
   if (caller.role === 'coordinator') {
-    if (shiftId) requireRecord(findShift(database, organization.id, shiftId));
+    if (shiftId) requireShift(context, shiftId);
     if (clientId) requireClient(context, clientId);
     return;
   }

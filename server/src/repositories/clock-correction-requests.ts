@@ -1,5 +1,6 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Database } from '../database/connection.ts';
+import { definePreparedQuery } from '../database/prepared-query.ts';
 import { clockCorrectionRequests } from '../database/schema/clock-correction-requests.ts';
 
 /** Returns false when the worker already has an unanswered request for the shift. */
@@ -16,15 +17,22 @@ export function insertClockCorrectionRequest(
   return changes > 0;
 }
 
+const getDeleteQuery = definePreparedQuery((database) =>
+  database
+    .delete(clockCorrectionRequests)
+    .where(
+      and(
+        eq(clockCorrectionRequests.orgId, sql.placeholder('orgId')),
+        eq(clockCorrectionRequests.shiftId, sql.placeholder('shiftId')),
+      ),
+    )
+    .prepare(),
+);
+
 export function deleteClockCorrectionRequests(
   database: Database,
   orgId: string,
   shiftId: string,
 ): void {
-  database
-    .delete(clockCorrectionRequests)
-    .where(
-      and(eq(clockCorrectionRequests.orgId, orgId), eq(clockCorrectionRequests.shiftId, shiftId)),
-    )
-    .run();
+  getDeleteQuery(database).run({ orgId, shiftId });
 }

@@ -10,7 +10,7 @@ export interface AlertContent {
   kind: AlertKind;
   /** Also the subject of the email, so it must hold no client name or health detail. */
   title: string;
-  /** Shown only in the app. */
+  /** Shown only in the app. Build it with `formatAlertBody`. */
   body: string;
   link?: { type: AlertLinkType; id: string };
   /** A user gets at most one alert with this key. */
@@ -26,6 +26,14 @@ const ROSTER_CHANGE_KINDS: AlertKind[] = [
   'shift_cancelled',
   'request_approved',
 ];
+
+/** Joins the non-blank `parts`, without a final full stop, because the app appends the alert's age. */
+export function formatAlertBody(...parts: (string | null | undefined)[]): string {
+  return parts
+    .filter(Boolean)
+    .join(' · ')
+    .replace(/(?<!\.)\.$/, '');
+}
 
 function deliverAlert(
   context: OrganizationContext,

@@ -24,6 +24,7 @@ import type {
 import { toPage, type Page, type PageRequest } from '../schemas/pagination.ts';
 import { diffValues, recordAuditEvent } from './audit.ts';
 import { createOnce, type CreateResult } from './idempotency.ts';
+import { clearSeriesDates } from './series-shifts.ts';
 import { endClientSeries } from './series-staffing.ts';
 import { cancelShifts } from './shift-staffing.ts';
 
@@ -109,7 +110,7 @@ export function createClient(
 function cancelFutureShifts(context: RequestContext, clientId: string): void {
   const { database, clock, organization } = context;
   const shifts = listUnstartedShifts(database, organization.id, { clientId, now: clock.now() });
-  cancelShifts(context, shifts, 'The client is no longer active.');
+  clearSeriesDates(context, cancelShifts(context, shifts, 'The client is no longer active.'));
   endClientSeries(context, clientId);
 }
 

@@ -5,17 +5,14 @@ import { validateManualClockEvent } from '../domain/manual-clock-event.ts';
 import { formatShiftTimes } from '../domain/time-format.ts';
 import { assertValidFields, BusinessRuleError, ConflictError } from '../errors.ts';
 import { requireOwnShift, requireShift } from '../policies/shifts.ts';
-import {
-  deleteClockCorrectionRequests,
-  insertClockCorrectionRequest,
-} from '../repositories/clock-correction-requests.ts';
+import { insertClockCorrectionRequest } from '../repositories/clock-correction-requests.ts';
 import type {
   ClockCorrectionBody,
   ClockCorrectionRequest,
   ManualClockBody,
 } from '../schemas/clock-corrections.ts';
 import type { ClockEvent } from '../schemas/clock-events.ts';
-import { alertCoordinators } from './alert-delivery.ts';
+import { alertCoordinators, formatAlertBody } from './alert-delivery.ts';
 import { recordAuditEvent } from './audit.ts';
 import { assertClockOutFollowsClockIn, storeClockEvent } from './clock-events.ts';
 import { createOnce, type CreateResult } from './idempotency.ts';
@@ -25,7 +22,7 @@ export function recordManualClockEvent(
   shiftId: string,
   body: ManualClockBody,
 ): CreateResult<ClockEvent> {
-  const { database, clock, organization, caller } = context;
+  const { clock, caller } = context;
   const { kind, deviceAt } = body;
   return createOnce(context, 'recordManualClockEvent', body.clientTempId, () => {
     const shift = requireShift(context, shiftId);
@@ -56,7 +53,6 @@ export function recordManualClockEvent(
       clientTempId: body.clientTempId ?? null,
     };
     storeClockEvent(context, shift, event);
-    deleteClockCorrectionRequests(database, organization.id, shiftId);
     return event;
   });
 }
@@ -97,9 +93,7 @@ export function requestClockCorrection(
     alertCoordinators(context, {
       kind: 'clock_correction_requested',
       title: `A worker needs a clock-${shift.clockInAt ? 'out' : 'in'} recorded`,
-      body: [caller.name, formatShiftTimes(shift, organization.timeZone), message]
-        .filter(Boolean)
-        .join(' · '),
+      body: formatAlertBody(caller.name, formatShiftTimes(shift, organization.timeZone), message),
       link: { type: 'shift', id: shiftId },
     });
     return { shiftId, createdAt };

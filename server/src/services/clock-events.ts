@@ -13,6 +13,7 @@ import { formatTime } from '../domain/time-format.ts';
 import { BusinessRuleError, ConflictError, ValidationError } from '../errors.ts';
 import { requireClient } from '../policies/records.ts';
 import { requireHeldShift } from '../policies/shifts.ts';
+import { deleteClockCorrectionRequests } from '../repositories/clock-correction-requests.ts';
 import { insertClockEvent, listClockEvents } from '../repositories/clock-events.ts';
 import type { ShiftChanges } from '../repositories/shifts.ts';
 import type { ClockBody, ClockEvent } from '../schemas/clock-events.ts';
@@ -85,7 +86,7 @@ function getShiftChanges(shift: ShiftRow, { kind, workerId, deviceAt }: ClockEve
     : { clockOutAt: deviceAt, status: isCancelled ? 'cancelled' : 'completed' };
 }
 
-/** Stores an event that has passed its rules, and advances its shift. */
+/** Stores an event that has passed its rules, advances its shift, and ends any request to record it. */
 export function storeClockEvent(context: RequestContext, shift: ShiftRow, event: ClockEvent): void {
   const reason = event.outsideReason;
   insertClockEvent(context.database, context.organization.id, event);
@@ -95,10 +96,14 @@ export function storeClockEvent(context: RequestContext, shift: ShiftRow, event:
     newValues: event,
     reason,
   });
-  applyShiftChanges(context, shift, getShiftChanges(shift, event), {
+  const changes = getShiftChanges(shift, event);
+  applyShiftChanges(context, shift, changes, {
     action: `shift.clocked_${event.kind}`,
     reason,
   });
+  if (changes.clockInAt || changes.clockOutAt) {
+    deleteClockCorrectionRequests(context.database, shift.orgId, shift.id);
+  }
 }
 
 export function recordClockEvent(

@@ -4,10 +4,10 @@ import type { CredentialRow } from '../database/schema/credentials.ts';
 import { CREDENTIAL_EXPIRING_DAYS, CREDENTIAL_LABELS } from '../domain/credentials.ts';
 import { addDays, calculateDaysBetween } from '../domain/local-date.ts';
 import { formatCount } from '../domain/text.ts';
-import { formatLocalDate } from '../domain/time-format.ts';
+import { formatDateWithYear } from '../domain/time-format.ts';
 import { toLocalDate } from '../domain/time-zone.ts';
 import { listCredentialsAwaitingAlert, upsertCredential } from '../repositories/credentials.ts';
-import { alertCoordinators, alertUsers } from './alert-delivery.ts';
+import { alertCoordinators, alertUsers, formatAlertBody } from './alert-delivery.ts';
 
 const FINAL_NOTICE_DAYS = 14;
 
@@ -28,17 +28,17 @@ function sendExpiryAlerts(
   daysUntilExpiry: number,
 ): void {
   const subject = `${CREDENTIAL_LABELS[type]} ${formatExpiry(daysUntilExpiry)}`;
-  const expiry = `The expiry date is ${formatLocalDate(expiryDate)} ${expiryDate.slice(0, 4)}.`;
+  const expiry = `Expiry date ${formatDateWithYear(expiryDate)}`;
   const content = { kind: 'credential_expiring', link: { type: 'user', id: workerId } } as const;
   alertUsers(context, [workerId], {
     ...content,
     title: subject,
-    body: `${expiry} Renew it and give your coordinator the new details.`,
+    body: formatAlertBody(expiry, 'Renew it and tell your coordinator'),
   });
   alertCoordinators(context, {
     ...content,
     title: `${workerName}: ${subject}`,
-    body: `${expiry} Record the new details once it is renewed.`,
+    body: formatAlertBody(expiry),
   });
 }
 

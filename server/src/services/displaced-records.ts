@@ -2,7 +2,7 @@ import type { RequestContext } from '../context.ts';
 import type { ShiftRow } from '../database/schema/shifts.ts';
 import type { RecordFlag } from '../domain/enums.ts';
 import { formatShiftTimes } from '../domain/time-format.ts';
-import { alertCoordinators } from './alert-delivery.ts';
+import { alertCoordinators, formatAlertBody } from './alert-delivery.ts';
 
 /**
  * Returns the flags of a record whose shift was cancelled or given to another worker, and alerts
@@ -22,7 +22,7 @@ export function flagDisplacedRecord(
     alertCoordinators(context, {
       kind: 'record_flagged',
       title: `A ${recordName} arrived for a ${shift.status === 'cancelled' ? 'cancelled' : 'reassigned'} shift`,
-      body: `${caller.name} · ${formatShiftTimes(shift, organization.timeZone)}`,
+      body: formatAlertBody(caller.name, formatShiftTimes(shift, organization.timeZone)),
       link: { type: 'shift', id: shift.id },
     });
   }

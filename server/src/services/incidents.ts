@@ -1,6 +1,7 @@
 import type { RequestContext } from '../context.ts';
 import { createId } from '../database/columns.ts';
-import { isSeriousIncident, validateIncident, type IncidentCategory } from '../domain/incident.ts';
+import { INCIDENT_CATEGORY_LABELS, INCIDENT_SEVERITY_LABELS } from '../domain/incident-labels.ts';
+import { isSeriousIncident, validateIncident } from '../domain/incident.ts';
 import { assertValidFields, requireRecord } from '../errors.ts';
 import { assertIncidentLinksPermitted, requireVisibleIncident } from '../policies/incidents.ts';
 import { getOwnerFilter } from '../policies/records.ts';
@@ -13,18 +14,9 @@ import {
 } from '../repositories/incidents.ts';
 import type { CreateIncidentBody, Incident, ListIncidentsQuery } from '../schemas/incidents.ts';
 import { toPage, type Page } from '../schemas/pagination.ts';
-import { alertCoordinators } from './alert-delivery.ts';
+import { alertCoordinators, formatAlertBody } from './alert-delivery.ts';
 import { recordAuditEvent } from './audit.ts';
 import { createOnce, type CreateResult } from './idempotency.ts';
-
-const CATEGORY_PHRASES: Record<IncidentCategory, string> = {
-  injury: 'an injury',
-  behaviour: 'a behaviour incident',
-  medication: 'a medication incident',
-  property: 'a property incident',
-  abuse_or_neglect: 'abuse or neglect',
-  other: 'an incident',
-};
 
 // The fields are named, so that a new review column is hidden from workers by default.
 function toReporterView(listing: IncidentListing): Incident {
@@ -123,7 +115,11 @@ export function createIncident(
       alertCoordinators(context, {
         kind: 'incident_reported',
         title: 'A serious incident was reported',
-        body: `${caller.name} reported ${CATEGORY_PHRASES[incident.category]}. Severity: ${incident.severity}.`,
+        body: formatAlertBody(
+          INCIDENT_CATEGORY_LABELS[incident.category],
+          `${INCIDENT_SEVERITY_LABELS[incident.severity]} severity`,
+          caller.name,
+        ),
         link: { type: 'incident', id: incident.id },
         isUrgent: true,
       });

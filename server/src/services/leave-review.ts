@@ -8,17 +8,17 @@ import {
   validateLeave,
   type LeaveDates,
 } from '../domain/leave.ts';
-import { assertValidFields, BusinessRuleError, ConflictError, requireRecord } from '../errors.ts';
+import { assertValidFields, BusinessRuleError, ConflictError } from '../errors.ts';
 import { requireUser } from '../policies/records.ts';
+import { requireShift } from '../policies/shifts.ts';
 import { listUnstartedShifts } from '../repositories/shift-staffing.ts';
-import { findShift } from '../repositories/shifts.ts';
 import type {
   LeaveApplication,
   LeaveImpact,
   RecordLeaveBody,
   ReviewLeaveBody,
 } from '../schemas/leave.ts';
-import { alertUsers } from './alert-delivery.ts';
+import { alertUsers, formatAlertBody } from './alert-delivery.ts';
 import { createOnce, type CreateResult } from './idempotency.ts';
 import { getLeaveInterval, loadLeaveImpacts } from './leave-impact.ts';
 import {
@@ -51,21 +51,21 @@ function applyOutcome(
     reopenedShiftIds,
   };
   applyLeaveChanges(context, leave, changes, `leave.${outcome}`);
-  const summary = `${LEAVE_TYPE_LABELS[leave.type]}, ${formatLeavePeriod(leave)}.`;
   alertUsers(context, [leave.workerId], {
     kind: `leave_${outcome}`,
     title,
-    body: comment ? `${summary} ${comment}` : summary,
+    body: formatAlertBody(LEAVE_TYPE_LABELS[leave.type], formatLeavePeriod(leave), comment),
     link: { type: 'leave', id: leave.id },
   });
   return getLeave(context, leave.id);
 }
 
 function listShiftsToReopen(
-  { database, clock, organization }: RequestContext,
+  context: RequestContext,
   leave: LeaveApplicationRow,
   selectedShiftIds: string[],
 ): ShiftRow[] {
+  const { database, clock, organization } = context;
   const { start, end } = getLeaveInterval(leave, organization.timeZone);
   const affectedShifts = listUnstartedShifts(database, organization.id, {
     workerId: leave.workerId,
@@ -74,7 +74,7 @@ function listShiftsToReopen(
     to: end,
   });
   for (const shiftId of selectedShiftIds) {
-    requireRecord(findShift(database, organization.id, shiftId));
+    requireShift(context, shiftId);
     if (!affectedShifts.some(({ id }) => id === shiftId)) {
       throw new ConflictError(
         'affected_shifts_changed',

@@ -2,11 +2,10 @@ import type { RequestContext } from '../context.ts';
 import { createId } from '../database/columns.ts';
 import type { ShiftRow } from '../database/schema/shifts.ts';
 import { validateNote } from '../domain/note.ts';
-import { assertValidFields, requireRecord } from '../errors.ts';
+import { assertValidFields } from '../errors.ts';
 import { getOwnerFilter } from '../policies/records.ts';
-import { requireHeldShift } from '../policies/shifts.ts';
+import { requireHeldShift, requireShift } from '../policies/shifts.ts';
 import { insertNote, listShiftNotes } from '../repositories/notes.ts';
-import { findShift } from '../repositories/shifts.ts';
 import type { CreateNoteBody, ListNotesQuery, Note } from '../schemas/notes.ts';
 import { toPage, type Page } from '../schemas/pagination.ts';
 import { recordAuditEvent } from './audit.ts';
@@ -48,7 +47,7 @@ export function listNotes(context: RequestContext, query: ListNotesQuery): Page<
   const { database, organization, caller } = context;
   const shift =
     caller.role === 'coordinator'
-      ? requireRecord(findShift(database, organization.id, query.shiftId))
+      ? requireShift(context, query.shiftId)
       : requireHeldShift(context, query.shiftId);
   const notes = listShiftNotes(
     database,

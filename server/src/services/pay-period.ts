@@ -22,7 +22,7 @@ import type {
   TimesheetReminder,
   TimesheetReminderBody,
 } from '../schemas/payroll.ts';
-import { alertUsers } from './alert-delivery.ts';
+import { alertUsers, formatAlertBody } from './alert-delivery.ts';
 import { iterateBatches } from './export-batches.ts';
 import { createOnce, type CreateResult } from './idempotency.ts';
 import {
@@ -193,7 +193,9 @@ function remindWorker(
   alertUsers(context, [worker.workerId], {
     kind: 'timesheet_reminder',
     title: `You have ${formatCount(dueCount, 'timesheet')} to submit`,
-    body: `Pay for ${formatLocalDate(from)} to ${formatLocalDate(to)} is being prepared. Submit now so you're paid on time.`,
+    body: formatAlertBody(
+      `Pay for ${formatLocalDate(from)} to ${formatLocalDate(to)} is being prepared`,
+    ),
     link: firstDue && { type: 'shift', id: firstDue.shiftId },
     deduplicationKey: `timesheet_reminder:${from}:${to}:${today}`,
   });

@@ -1,14 +1,14 @@
 import type { OrganizationContext, RequestContext } from '../context.ts';
 import { runInTransaction } from '../database/connection.ts';
 import type { NotificationKind } from '../domain/enums.ts';
+import { NOTIFICATION_LABELS } from '../domain/incident-labels.ts';
 import { validateNotInFuture } from '../domain/incident.ts';
 import { addMilliseconds, HOUR_MS, type Instant } from '../domain/instant.ts';
 import {
   calculateNotificationDeadlines,
   validateNotificationRecord,
 } from '../domain/reportable-incident.ts';
-import { formatLocalDate, formatTime } from '../domain/time-format.ts';
-import { toLocalDate } from '../domain/time-zone.ts';
+import { formatDateTime } from '../domain/time-format.ts';
 import { assertValidFields, BusinessRuleError, ConflictError } from '../errors.ts';
 import { requireVisibleIncident } from '../policies/incidents.ts';
 import {
@@ -19,7 +19,7 @@ import {
 } from '../repositories/incident-notifications.ts';
 import { updateIncident, type IncidentChanges } from '../repositories/incidents.ts';
 import type { Incident, MarkReportableBody, RecordNotificationBody } from '../schemas/incidents.ts';
-import { alertCoordinators } from './alert-delivery.ts';
+import { alertCoordinators, formatAlertBody } from './alert-delivery.ts';
 import { diffValues, recordAuditEvent } from './audit.ts';
 import { createOnce, type CreateResult } from './idempotency.ts';
 import { appendIncidentEntry } from './incident-review.ts';
@@ -29,11 +29,6 @@ const WARNING_LEAD_MS: Record<NotificationKind, number> = {
   immediate: 4 * HOUR_MS,
   five_day: 24 * HOUR_MS,
 };
-const NOTIFICATION_NAMES: Record<NotificationKind, string> = {
-  immediate: '24-hour notification',
-  five_day: '5-day notification',
-};
-
 function findNextDueAt(
   { database, organization }: RequestContext,
   incidentId: string,
@@ -146,7 +141,7 @@ export function recordIncidentNotification(
     if (!awareAt || !notification) {
       throw new BusinessRuleError(
         'notification_not_required',
-        `This incident doesn't need a ${NOTIFICATION_NAMES[record.kind]}.`,
+        `This incident doesn't need a ${NOTIFICATION_LABELS[record.kind]}.`,
       );
     }
     if (notification.notifiedAt) {
@@ -181,12 +176,13 @@ export function sendIncidentDeadlineAlerts(context: OrganizationContext): void {
     for (const { incidentId, kind, dueAt } of notifications) {
       if (addMilliseconds(now, WARNING_LEAD_MS[kind]) < dueAt) continue;
       const isDue = dueAt <= now;
-      const dueDate = formatLocalDate(toLocalDate(dueAt, organization.timeZone));
-      const dueTime = formatTime(dueAt, organization.timeZone);
       alertCoordinators(context, {
         kind: 'incident_deadline',
         title: `An NDIS Commission notification is due ${isDue ? 'now' : 'soon'}`,
-        body: `The ${NOTIFICATION_NAMES[kind]} ${isDue ? 'was' : 'is'} due by ${dueTime} on ${dueDate}. Alongside doesn't notify the Commission for you.`,
+        body: formatAlertBody(
+          `${NOTIFICATION_LABELS[kind]} due ${formatDateTime(dueAt, organization.timeZone)}`,
+          "Alongside doesn't notify the Commission",
+        ),
         link: { type: 'incident', id: incidentId },
         deduplicationKey: `incident_deadline:${incidentId}:${kind}:${dueAt}:${isDue ? 'due' : 'warning'}`,
         isUrgent: true,

@@ -5,7 +5,7 @@ import { formatSeriesPattern } from '../domain/shift-series.ts';
 import { formatCount } from '../domain/text.ts';
 import { formatLocalDate } from '../domain/time-format.ts';
 import { listPendingRequests } from '../repositories/shift-requests.ts';
-import { alertUsers } from './alert-delivery.ts';
+import { alertUsers, formatAlertBody } from './alert-delivery.ts';
 import type { SeriesPlan } from './series-plan.ts';
 import { alertAffectedWorkers } from './shift-alerts.ts';
 import { alertUnassignedWorkers } from './shift-staffing.ts';
@@ -59,13 +59,16 @@ export function alertSeriesWorkers(
   if (serializeTimes(previouslyHeld) === serializeTimes(heldShifts)) return;
 
   const isNew = previouslyHeld.length === 0;
-  const summary = `${formatSeriesPattern(series)}, from ${formatLocalDate(series.startDate)}.`;
   const clashCount = savedShifts.length - heldShifts.length;
-  const exceptions = `You're not on ${formatCount(clashCount, 'date')}, so check your roster.`;
+  const exceptions = clashCount > 0 ? `You're not on ${formatCount(clashCount, 'date')}` : null;
   alertUsers(context, [firstShift.workerId], {
     kind: isNew ? 'shift_assigned' : 'shift_changed',
     title: isNew ? 'You have a new repeating shift' : 'Your repeating shift has changed',
-    body: clashCount === 0 ? summary : `${summary} ${exceptions}`,
+    body: formatAlertBody(
+      formatSeriesPattern(series),
+      `From ${formatLocalDate(series.startDate)}`,
+      exceptions,
+    ),
     link: { type: 'shift', id: firstShift.id },
   });
 }

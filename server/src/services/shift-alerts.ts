@@ -2,7 +2,7 @@ import type { OrganizationContext } from '../context.ts';
 import type { ShiftRow } from '../database/schema/shifts.ts';
 import type { AlertKind } from '../domain/enums.ts';
 import { formatShiftTimes } from '../domain/time-format.ts';
-import { alertUsers } from './alert-delivery.ts';
+import { alertUsers, formatAlertBody } from './alert-delivery.ts';
 
 export interface AffectedShift {
   workerId: string | null;
@@ -37,11 +37,10 @@ export function alertAffectedWorkers(
 
   for (const [workerId, { firstShift, shiftCount }] of summaries) {
     const times = formatShiftTimes(firstShift, context.organization.timeZone);
-    const summary = shiftCount === 1 ? `${times}.` : `The first is ${times}.`;
     alertUsers(context, [workerId], {
       kind,
       title: shiftCount > 1 && formatPluralTitle ? formatPluralTitle(shiftCount) : title,
-      body: detail ? `${summary} ${detail}` : summary,
+      body: formatAlertBody(shiftCount === 1 ? times : `From ${times}`, detail),
       link: isLinked ? { type: 'shift', id: firstShift.id } : undefined,
     });
   }

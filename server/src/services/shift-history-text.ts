@@ -3,8 +3,7 @@ import type { RecordFlag } from '../domain/enums.ts';
 import type { Instant } from '../domain/instant.ts';
 import { RECORD_FLAG_LABELS } from '../domain/record-flags.ts';
 import { formatCount } from '../domain/text.ts';
-import { formatLocalDate, formatTime } from '../domain/time-format.ts';
-import { toLocalDate } from '../domain/time-zone.ts';
+import { formatDateTime } from '../domain/time-format.ts';
 import type { ShiftAuditEvent } from '../repositories/shift-history.ts';
 import type { ClockEvent } from '../schemas/clock-events.ts';
 import type { ShiftHistoryEntry } from '../schemas/shift-history.ts';
@@ -37,10 +36,6 @@ const TITLES: Record<string, string> = {
   'timesheet.approved': 'Timesheet approved',
   'timesheet.sent_back': 'Timesheet sent back',
 };
-
-function formatDateTime(instant: Instant, timeZone: string): string {
-  return `${formatLocalDate(toLocalDate(instant, timeZone))}, ${formatTime(instant, timeZone)}`;
-}
 
 /** The text of each value by its label; an empty string when the value is absent. */
 function formatValues(values: AuditedValues, timeZone: string): Record<string, string> {

@@ -3,7 +3,7 @@ import { runInTransaction } from '../database/connection.ts';
 import { addMinutes } from '../domain/instant.ts';
 import { formatShiftTimes, formatTime } from '../domain/time-format.ts';
 import { listDueReminders } from '../repositories/shift-reminders.ts';
-import { alertUsers } from './alert-delivery.ts';
+import { alertUsers, formatAlertBody } from './alert-delivery.ts';
 
 const REMINDER_LEAD_MINUTES = 60;
 
@@ -20,7 +20,10 @@ export function createShiftReminders(context: OrganizationContext): void {
       alertUsers(context, [reminder.workerId], {
         kind: 'shift_reminder',
         title: `Your shift starts at ${formatTime(reminder.start, organization.timeZone)}`,
-        body: `${reminder.clientName} · ${formatShiftTimes(reminder, organization.timeZone)}`,
+        body: formatAlertBody(
+          reminder.clientName,
+          formatShiftTimes(reminder, organization.timeZone),
+        ),
         link: { type: 'shift', id: reminder.shiftId },
         deduplicationKey: reminder.deduplicationKey,
       });

@@ -19,6 +19,7 @@ import { recordAuditEvent } from './audit.ts';
 import { createOnce, type CreateResult } from './idempotency.ts';
 import { alertAffectedWorkers } from './shift-alerts.ts';
 import { applyShiftChanges } from './shift-changes.ts';
+import { assertClientActive } from './shift-editing.ts';
 import { readShiftRequest, requireRequest } from './shift-request-listings.ts';
 import {
   closeRequest,
@@ -101,6 +102,7 @@ export function withdrawShiftRequest(context: RequestContext, requestId: string)
 function approveRequest(context: RequestContext, request: RequestListing, comment?: string): void {
   const { workerId } = request;
   const shift = requireShift(context, request.shiftId);
+  assertClientActive(context, shift.clientId);
   assertAssignable(context, workerId, shift);
   ensureAssignment(context, workerId, shift.clientId);
   const assignedShift = applyShiftChanges(
