@@ -97,7 +97,7 @@ describe('the access table', () => {
     expect(unfilledFields).toEqual([]);
   });
 
-  it('holds only requests that succeed for their rightful sender', async () => {
+  it('holds only requests that succeed for their authorized sender', async () => {
     const { listFailures, getOwnToken } = await setUpRecords();
 
     expect(await listFailures(PROTECTED_ROWS, getOwnToken, ({ status }) => status < 300)).toEqual(

@@ -161,7 +161,7 @@ describe('GET /shifts/:id/history', () => {
     ]);
   });
 
-  it('words old and new values with names and local times', async () => {
+  it('formats old and new values with names and local times', async () => {
     const { coordinator, createUser, createShift } = await setUpWorkedShifts();
     const shift = createShift();
     await coordinator.api

@@ -1,4 +1,4 @@
-import type { Interval } from '@domain/shift-calendar';
+import type { Period } from '@domain/period';
 import { useMemo, useState, type ReactElement } from 'react';
 import {
   useCreateShiftRequestMutation,
@@ -50,7 +50,7 @@ function RequestSheet({ shift, onClose }: { shift: Shift; onClose(): void }): Re
 
 interface Withdrawal {
   requestId: string;
-  shift: Interval;
+  shift: Period;
 }
 
 function WithdrawalSheet({
@@ -81,7 +81,7 @@ function WithdrawalSheet({
 
 export interface ShiftRequestActions {
   startRequest(shift: Shift): void;
-  startWithdrawal(requestId: string, shift: Interval): void;
+  startWithdrawal(requestId: string, shift: Period): void;
 }
 
 /** Requesting and withdrawing from any screen. `actions` is stable; render `sheet` outside any list. */

@@ -4,7 +4,7 @@ import type { LocalTime } from './time-zone.ts';
 
 /** The `endTime` of a period that lasts until midnight. */
 export const END_OF_DAY = '24:00';
-export const MAX_UNAVAILABLE_PERIODS = 50;
+const MAX_UNAVAILABLE_PERIODS = 50;
 
 export interface UnavailablePeriod {
   /** Monday is 1. */

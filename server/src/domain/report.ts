@@ -14,7 +14,7 @@ export const MAX_WAKE_UPS = 50;
 /** The labels of moods 1 to 5. */
 export const MOOD_LABELS = ['Very low', 'Low', 'Okay', 'Good', 'Great'];
 
-export interface WakeUp extends Period {
+interface WakeUp extends Period {
   reason: string;
 }
 

@@ -1,12 +1,7 @@
-import { addMilliseconds, type Instant } from './instant.ts';
+import { addMilliseconds } from './instant.ts';
 import { addDays, getWeekday, getWeekStart, type LocalDate } from './local-date.ts';
+import type { Period } from './period.ts';
 import { getStartOfDay, toLocalDateTime, type LocalTime } from './time-zone.ts';
-
-/** A half-open interval. */
-export interface Interval {
-  start: Instant;
-  end: Instant;
-}
 
 /** A half-open wall-clock period on one weekday. `endTime` may be `24:00`. */
 export interface WeekdayPeriod {
@@ -22,20 +17,20 @@ export interface ShiftCalendar {
   /** A shift that ends at midnight does not reach the next date. */
   lastDate: LocalDate;
   /** The local day and the Monday-first week in which the shift starts. */
-  day: Interval;
-  week: Interval;
+  day: Period;
+  week: Period;
   /** The part of the shift on each of its dates. */
   periods: WeekdayPeriod[];
 }
 
-function getLocalInterval(firstDate: LocalDate, dayCount: number, timeZone: string): Interval {
+function getLocalInterval(firstDate: LocalDate, dayCount: number, timeZone: string): Period {
   return {
     start: getStartOfDay(firstDate, timeZone),
     end: getStartOfDay(addDays(firstDate, dayCount), timeZone),
   };
 }
 
-export function getShiftCalendar({ start, end }: Interval, timeZone: string): ShiftCalendar {
+export function getShiftCalendar({ start, end }: Period, timeZone: string): ShiftCalendar {
   const localStart = toLocalDateTime(start, timeZone);
   const localEnd = toLocalDateTime(end, timeZone);
   const lastDate = toLocalDateTime(addMilliseconds(end, -1), timeZone).date;

@@ -1,9 +1,10 @@
 import type { AssignmentFinding } from './assignment-finding.ts';
 import { calculateMinutesBetween, HOUR_MS, type Instant } from './instant.ts';
+import type { Period } from './period.ts';
 import { SCHADS_THRESHOLDS } from './schads.ts';
-import type { Interval, ShiftCalendar } from './shift-calendar.ts';
+import type { ShiftCalendar } from './shift-calendar.ts';
 
-export interface ShiftTimes extends Interval {
+export interface ShiftTimes extends Period {
   sleepoverStart?: Instant | null;
   sleepoverEnd?: Instant | null;
 }
@@ -15,24 +16,24 @@ function calculateWorkingMinutes({ start, end, sleepoverStart, sleepoverEnd }: S
 }
 
 /** A shift counts in full towards the day and the week in which it starts. */
-function selectStartingIn(shifts: ShiftTimes[], interval: Interval): ShiftTimes[] {
+function selectStartingIn(shifts: ShiftTimes[], interval: Period): ShiftTimes[] {
   return shifts.filter(({ start }) => start >= interval.start && start < interval.end);
 }
 
 /** The hours of the shifts that start in `interval`, without their sleepover periods. */
-export function calculateWorkingHours(shifts: ShiftTimes[], interval: Interval): number {
+export function calculateWorkingHours(shifts: ShiftTimes[], interval: Period): number {
   const minuteCounts = selectStartingIn(shifts, interval).map(calculateWorkingMinutes);
   return minuteCounts.reduce((total, minutes) => total + minutes, 0) / 60;
 }
 
-function calculateSpanHours(shifts: Interval[]): number {
+function calculateSpanHours(shifts: Period[]): number {
   const starts = shifts.map(({ start }) => Date.parse(start));
   const ends = shifts.map(({ end }) => Date.parse(end));
   return (Math.max(...ends) - Math.min(...starts)) / HOUR_MS;
 }
 
 /** The warning that depends on the shift alone, whoever works it. */
-export function checkShiftLength({ start, end }: Interval): AssignmentFinding[] {
+export function checkShiftLength({ start, end }: Period): AssignmentFinding[] {
   const { minShiftHours } = SCHADS_THRESHOLDS;
   return calculateMinutesBetween(start, end) < minShiftHours * 60
     ? [{ code: 'short_shift', message: `Shift under ${minShiftHours} h` }]
@@ -57,7 +58,7 @@ function checkTotals(shifts: ShiftTimes[], { day, week }: ShiftCalendar): Assign
 }
 
 function checkRestPeriod(
-  { start, end }: Interval,
+  { start, end }: Period,
   code: AssignmentFinding['code'],
   suffix: string,
 ): AssignmentFinding[] {
@@ -69,7 +70,7 @@ function checkRestPeriod(
 }
 
 /** A gap between two shifts of one day is a break, not a rest period. */
-function checkRest(shift: Interval, otherShifts: Interval[], day: Interval): AssignmentFinding[] {
+function checkRest(shift: Period, otherShifts: Period[], day: Period): AssignmentFinding[] {
   const previous = otherShifts.filter(({ end }) => end <= shift.start).pop();
   const next = otherShifts.find(({ start }) => start >= shift.end);
   const warnings: AssignmentFinding[] = [];

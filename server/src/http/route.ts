@@ -24,7 +24,7 @@ interface RouteContract<RouteAccess extends Access, Params, Query, Body> {
   maxFileBytes?: number;
 }
 
-export interface RouteInput<RouteAccess extends Access, Params, Query, Body> {
+interface RouteInput<RouteAccess extends Access, Params, Query, Body> {
   context: RouteAccess extends 'public' ? AppContext : RequestContext;
   params: Params;
   query: Query;
@@ -35,7 +35,7 @@ export interface RouteInput<RouteAccess extends Access, Params, Query, Body> {
 
 type UntypedInput = RouteInput<Access, unknown, unknown, unknown>;
 
-export type RouteResponse =
+type RouteResponse =
   | { type: 'json'; schema: z.ZodType; statuses: number[] }
   | { type: 'file'; contentType: string }
   | { type: 'redirect' };

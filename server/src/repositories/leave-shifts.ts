@@ -3,9 +3,10 @@ import type { Database } from '../database/connection.ts';
 import { definePreparedQuery } from '../database/prepared-query.ts';
 import { shifts } from '../database/schema/shifts.ts';
 import type { Instant } from '../domain/instant.ts';
-import type { Interval } from '../domain/shift-calendar.ts';
+import type { Period } from '../domain/period.ts';
+import { getEarliestOverlappingStart } from './roster.ts';
 
-interface WorkerInterval extends Interval {
+interface WorkerInterval extends Period {
   workerId: string;
 }
 
@@ -21,7 +22,7 @@ const getIdQuery = definePreparedQuery((database) =>
         sql`${shifts.workerId} = intervals.value ->> 'workerId'`,
         sql`+${shifts.orgId} = ${sql.placeholder('orgId')}`,
         sql`${shifts.status} = 'assigned'`,
-        gt(shifts.start, sql.placeholder('now')),
+        gt(shifts.start, sql`max(${sql.placeholder('now')}, intervals.value ->> 'earliestStart')`),
         lt(shifts.start, sql`intervals.value ->> 'end'`),
         gt(shifts.end, sql`intervals.value ->> 'start'`),
       ),
@@ -37,7 +38,11 @@ export function listUnstartedShiftIds(
   now: Instant,
 ): string[][] {
   const shiftIdLists = intervals.map((): string[] => []);
-  const rows = getIdQuery(database).all({ orgId, now, intervals: JSON.stringify(intervals) });
+  const bounds = intervals.map((interval) => ({
+    earliestStart: getEarliestOverlappingStart(interval.start),
+    ...interval,
+  }));
+  const rows = getIdQuery(database).all({ orgId, now, intervals: JSON.stringify(bounds) });
   for (const { intervalIndex, shiftId } of rows) shiftIdLists[intervalIndex]?.push(shiftId);
   return shiftIdLists;
 }

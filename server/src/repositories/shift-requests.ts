@@ -55,3 +55,21 @@ export function listPendingRequests(
 ): ShiftRequestRow[] {
   return getPendingQuery(database).all({ orgId, shiftId });
 }
+
+export function listWorkerPendingRequests(
+  database: Database,
+  orgId: string,
+  workerId: string,
+): ShiftRequestRow[] {
+  return database
+    .select()
+    .from(shiftRequests)
+    .where(
+      and(
+        eq(shiftRequests.orgId, orgId),
+        eq(shiftRequests.workerId, workerId),
+        eq(shiftRequests.status, 'pending'),
+      ),
+    )
+    .all();
+}

@@ -6,22 +6,18 @@ import { extendObject } from '../domain/extend-object.ts';
 
 export type ShiftChanges = Partial<Omit<ShiftRow, 'id' | 'orgId' | 'version' | 'createdAt'>>;
 
-const isRequestedShift = and(
+const isTargetShift = and(
   eq(shifts.orgId, sql.placeholder('orgId')),
   eq(shifts.id, sql.placeholder('shiftId')),
 );
 
 const getFindQuery = definePreparedQuery((database) =>
-  database.select().from(shifts).where(isRequestedShift).prepare(),
+  database.select().from(shifts).where(isTargetShift).prepare(),
 );
 
 // Only the changed columns are set, because SQLite rewrites the index entries of every set column.
 const getUpdateQuery = definePreparedQuery((database, ...columnNames: string[]) =>
-  database
-    .update(shifts)
-    .set(createColumnPlaceholders(columnNames))
-    .where(isRequestedShift)
-    .prepare(),
+  database.update(shifts).set(createColumnPlaceholders(columnNames)).where(isTargetShift).prepare(),
 );
 
 export function findShift(

@@ -76,16 +76,3 @@ export function findUserBySsoIdentity(
     )
     .get();
 }
-
-export function updateUserSsoIdentity(
-  database: Database,
-  orgId: string,
-  userId: string,
-  { issuer, subject }: SsoIdentity,
-): void {
-  database
-    .update(users)
-    .set({ authIssuer: issuer, authSubject: subject })
-    .where(and(eq(users.orgId, orgId), eq(users.id, userId)))
-    .run();
-}

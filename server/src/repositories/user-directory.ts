@@ -1,7 +1,6 @@
 import { and, eq, gt, lte, min, ne, or, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../database/connection.ts';
 import { credentials } from '../database/schema/credentials.ts';
-import { shiftRequests, type ShiftRequestRow } from '../database/schema/shift-requests.ts';
 import { shifts } from '../database/schema/shifts.ts';
 import { users, type UserRow } from '../database/schema/users.ts';
 import type { Role } from '../domain/enums.ts';
@@ -139,22 +138,4 @@ export function listUpcomingShiftListings(
     .orderBy(shifts.start, shifts.id)
     .limit(limit)
     .all({ viewerId: workerId });
-}
-
-export function listWorkerPendingRequests(
-  database: Database,
-  orgId: string,
-  workerId: string,
-): ShiftRequestRow[] {
-  return database
-    .select()
-    .from(shiftRequests)
-    .where(
-      and(
-        eq(shiftRequests.orgId, orgId),
-        eq(shiftRequests.workerId, workerId),
-        eq(shiftRequests.status, 'pending'),
-      ),
-    )
-    .all();
 }

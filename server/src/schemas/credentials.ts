@@ -2,13 +2,15 @@ import { z } from 'zod';
 import { CREDENTIAL_STATUSES, CREDENTIAL_TYPES } from '../domain/credentials.ts';
 import { idParamsSchema, localDateSchema } from './fields.ts';
 
+export const credentialStatusSchema = z.enum(CREDENTIAL_STATUSES).meta({ id: 'CredentialStatus' });
+
 export const credentialSchema = z
   .object({
     workerId: z.string(),
     type: z.enum(CREDENTIAL_TYPES),
     number: z.string(),
     expiryDate: z.string().describe('The last date on which the credential is valid'),
-    status: z.enum(CREDENTIAL_STATUSES),
+    status: credentialStatusSchema,
     daysUntilExpiry: z.number().describe('Negative after the expiry date'),
   })
   .meta({ id: 'Credential' });

@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { CREDENTIAL_STATUSES } from '../domain/credentials.ts';
 import { ROLES } from '../domain/enums.ts';
 import { MAX_NAME_LENGTH } from '../domain/limits.ts';
 import { assignmentSchema } from './assignments.ts';
+import { credentialStatusSchema } from './credentials.ts';
 import { clientTempIdSchema, emailSchema, limitedText, timeZoneSchema } from './fields.ts';
 import { pageQuerySchema } from './pagination.ts';
 import { shiftSchema } from './shifts.ts';
@@ -18,8 +18,7 @@ export const userSchema = z
     payrollId: z.string().nullable(),
     active: z.boolean(),
     credentialStatus: z
-      .enum(CREDENTIAL_STATUSES)
-      .nullable()
+      .union([credentialStatusSchema, z.null()])
       .describe('The status of the credential that expires first; null when none is recorded'),
   })
   .meta({ id: 'User' });

@@ -10,8 +10,7 @@ const workedShiftSchema = z
   .object({
     ...shiftSchema.shape,
     missingClockKind: z
-      .enum(CLOCK_KINDS)
-      .nullable()
+      .union([z.enum(CLOCK_KINDS).meta({ id: 'ClockKind' }), z.null()])
       .describe('The first clock event that an ended shift lacks'),
     isReportSubmitted: z.boolean(),
     timesheet: z.union([timesheetSchema, z.null()]),

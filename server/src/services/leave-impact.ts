@@ -2,7 +2,7 @@ import type { RequestContext } from '../context.ts';
 import type { LeaveApplicationRow } from '../database/schema/leave.ts';
 import { doLeaveDatesOverlap, type LeaveDates } from '../domain/leave.ts';
 import { addDays, calculateDaysBetween } from '../domain/local-date.ts';
-import type { Interval } from '../domain/shift-calendar.ts';
+import type { Period } from '../domain/period.ts';
 import { getStartOfDay } from '../domain/time-zone.ts';
 import { toShift } from '../policies/shifts.ts';
 import { listUnstartedShiftIds } from '../repositories/leave-shifts.ts';
@@ -15,7 +15,7 @@ const MAX_LISTED_ABSENCES = 20;
 
 type Leave = LeaveDates & Pick<LeaveApplicationRow, 'workerId' | 'status' | 'reopenedShiftIds'>;
 
-export function getLeaveInterval({ startDate, endDate }: LeaveDates, timeZone: string): Interval {
+export function getLeaveInterval({ startDate, endDate }: LeaveDates, timeZone: string): Period {
   return {
     start: getStartOfDay(startDate, timeZone),
     end: getStartOfDay(addDays(endDate, 1), timeZone),

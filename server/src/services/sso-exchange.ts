@@ -12,8 +12,8 @@ import {
   findSsoCode,
   findUserBySsoIdentity,
   insertSsoCode,
-  updateUserSsoIdentity,
 } from '../repositories/sso.ts';
+import { updateUserRow } from '../repositories/user-directory.ts';
 import type { Session } from '../schemas/auth.ts';
 import type { ConfirmSsoLinkBody, ExchangeSsoCodeBody, SsoExchangeResult } from '../schemas/sso.ts';
 import { recordAuditEvent } from './audit.ts';
@@ -69,7 +69,10 @@ function redeemGrant(context: AppContext, grant: SsoCodeRow, account: Account): 
   if (linkedUser?.id !== user.id) {
     // Another sign-in may have linked the identity or the user since the grant was issued.
     if (linkedUser || user.authIssuer === identity.issuer) throw createExpiredError();
-    updateUserSsoIdentity(database, organization.id, user.id, identity);
+    updateUserRow(database, organization.id, user.id, {
+      authIssuer: identity.issuer,
+      authSubject: identity.subject,
+    });
     recordAuditEvent(
       { ...context, organization, caller: user },
       { action: 'user.sso_linked', entityId: user.id, newValues: identity },

@@ -1,6 +1,6 @@
 import type { RequestContext } from '../context.ts';
+import { listWorkerPendingRequests } from '../repositories/shift-requests.ts';
 import { listUnstartedShifts } from '../repositories/shift-staffing.ts';
-import { listWorkerPendingRequests } from '../repositories/user-directory.ts';
 import { clearWorkerFromSeries } from './series-staffing.ts';
 import { updateRequestedStatus } from './shift-requests.ts';
 import { closeRequest, reopenShifts } from './shift-staffing.ts';
