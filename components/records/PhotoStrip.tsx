@@ -45,7 +45,7 @@ export function PhotoStrip({
           >
             <Icon name="image-outline" size={24} tone="muted" />
             <Image
-              alt=""
+              accessibilityLabel=""
               source={source}
               recyclingKey={source.uri}
               cachePolicy="memory"

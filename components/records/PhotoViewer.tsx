@@ -57,7 +57,7 @@ function ZoomablePhoto({ source, label, onSwipe }: ZoomablePhotoProps): ReactEle
       <Animated.View style={[styles.photo, animatedStyle]}>
         <Image
           accessible
-          alt={label}
+          accessibilityLabel={label}
           source={source}
           cachePolicy="memory"
           contentFit="contain"

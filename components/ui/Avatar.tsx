@@ -54,7 +54,12 @@ export function Avatar({ name, size = 'medium', source, isOnAccent }: AvatarProp
         <Icon name="person" size={diameter * 0.45} tone="onAccent" />
       )}
       {source && (
-        <Image alt="" source={source} cachePolicy="memory" style={StyleSheet.absoluteFill} />
+        <Image
+          accessibilityLabel=""
+          source={source}
+          cachePolicy="memory"
+          style={StyleSheet.absoluteFill}
+        />
       )}
     </View>
   );

@@ -4,5 +4,5 @@ import { Image } from 'expo-image';
 const APP_ICON = require('@/assets/logo.png');
 
 export function LogoMark({ size = 76 }: { size?: number }): ReactElement {
-  return <Image alt="" source={APP_ICON} style={{ width: size, height: size }} />;
+  return <Image accessibilityLabel="" source={APP_ICON} style={{ width: size, height: size }} />;
 }

@@ -12,11 +12,6 @@ export interface Demo<Server = ServerConnection> {
   recordIds: RecordIds;
 }
 
-/** Playwright's worker processes inherit the environment that the global setup leaves. */
-function getVariableName(hasLongText: boolean): string {
-  return hasLongText ? 'SHARED_LONG_TEXT_DEMO' : 'SHARED_DEMO';
-}
-
 export async function startDemo(hasLongText: boolean): Promise<Demo<DevServer>> {
   const server = await startDevServer({ hasDemoData: true, env: { START_TIME: DEMO_TIME } });
   try {
@@ -29,25 +24,22 @@ export async function startDemo(hasLongText: boolean): Promise<Demo<DevServer>> 
   }
 }
 
-async function startSharedDemo(hasLongText: boolean): Promise<DevServer> {
-  const { server, recordIds } = await startDemo(hasLongText);
-  process.env[getVariableName(hasLongText)] = JSON.stringify({
-    baseUrl: server.baseUrl,
-    recordIds,
-  });
-  return server;
+function serializeDemo({ server, recordIds }: Demo): string {
+  return JSON.stringify({ baseUrl: server.baseUrl, recordIds });
 }
 
 export function connectToSharedDemo(hasLongText: boolean): Demo {
-  const variableName = getVariableName(hasLongText);
-  const value = process.env[variableName];
-  if (!value) throw new Error(`${variableName} is not set, so the global setup did not run`);
+  const value = hasLongText ? process.env.SHARED_LONG_TEXT_DEMO : process.env.SHARED_DEMO;
+  if (!value) throw new Error(`The global setup started no demo with hasLongText=${hasLongText}`);
   const { baseUrl, recordIds } = JSON.parse(value);
   return { server: { baseUrl, anonymous: createApiCaller(baseUrl) }, recordIds };
 }
 
 /** The global setup. Seeding takes seconds, so all workers share these servers. Returns the teardown. */
 export default async function startSharedDemos(): Promise<() => Promise<unknown>> {
-  const servers = await Promise.all([startSharedDemo(false), startSharedDemo(true)]);
-  return () => Promise.all(servers.map((server) => server.stop()));
+  const [demo, longTextDemo] = await Promise.all([startDemo(false), startDemo(true)]);
+  // Playwright's worker processes inherit these variables.
+  process.env.SHARED_DEMO = serializeDemo(demo);
+  process.env.SHARED_LONG_TEXT_DEMO = serializeDemo(longTextDemo);
+  return () => Promise.all([demo.server.stop(), longTextDemo.server.stop()]);
 }
