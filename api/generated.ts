@@ -1461,6 +1461,7 @@ export type ShiftInput = {
   notes?: string;
   clientTempId?: string;
 };
+export type ClockKind = 'in' | 'out';
 export type Timesheet = {
   id: string;
   shiftId: string;
@@ -1504,7 +1505,7 @@ export type WorkedShift = {
   /** The caller's pending request for this shift */
   ownRequestId: string | null;
   /** The first clock event that an ended shift lacks */
-  missingClockKind: ('in' | 'out' | null) | ('in' | 'out' | null);
+  missingClockKind: ClockKind | null;
   isReportSubmitted: boolean;
   timesheet: Timesheet | null;
 };
@@ -1853,13 +1854,14 @@ export type Photo = {
   parentId: string;
   createdAt: string;
 };
+export type CredentialStatus = 'valid' | 'expiring' | 'expired';
 export type Credential = {
   workerId: string;
   type: 'worker_screening' | 'first_aid' | 'cpr' | 'working_with_children' | 'driver_licence';
   number: string;
   /** The last date on which the credential is valid */
   expiryDate: string;
-  status: 'valid' | 'expiring' | 'expired';
+  status: CredentialStatus;
   /** Negative after the expiry date */
   daysUntilExpiry: number;
 };
@@ -2021,7 +2023,8 @@ export type OwnTimesheetPage = {
     km: number;
   } | null;
 };
-export type TimesheetConcern = 'flagged' | 'adjusted' | 'late_finish' | 'resubmitted';
+export type TimesheetConcern =
+  'flagged' | 'adjusted' | 'late_finish' | 'overlapping' | 'resubmitted';
 export type TimesheetDetail = {
   id: string;
   shiftId: string;
@@ -2367,8 +2370,7 @@ export type User = {
   payrollId: string | null;
   active: boolean;
   /** The status of the credential that expires first; null when none is recorded */
-  credentialStatus:
-    ('valid' | 'expiring' | 'expired' | null) | ('valid' | 'expiring' | 'expired' | null);
+  credentialStatus: CredentialStatus | null;
 };
 export type UserInput = {
   name: string;
@@ -2388,8 +2390,7 @@ export type UserDetail = {
   payrollId: string | null;
   active: boolean;
   /** The status of the credential that expires first; null when none is recorded */
-  credentialStatus:
-    ('valid' | 'expiring' | 'expired' | null) | ('valid' | 'expiring' | 'expired' | null);
+  credentialStatus: CredentialStatus | null;
   assignments: Assignment[];
   /** The first few; the roster lists the rest */
   upcomingShifts: Shift[];
