@@ -5,7 +5,17 @@ import {
   type FieldPathValue,
   type FieldValues,
 } from 'react-hook-form';
-import { Chip, Panel, Row, Segments, SwitchRow, type Option } from '@/components/ui';
+import {
+  Chip,
+  Column,
+  Panel,
+  RadioRow,
+  Row,
+  RowGroup,
+  Segments,
+  SwitchRow,
+  type Option,
+} from '@/components/ui';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 
 interface ChoiceFieldProps<Values extends FieldValues, Name extends FieldPath<Values>> extends Omit<
@@ -14,8 +24,8 @@ interface ChoiceFieldProps<Values extends FieldValues, Name extends FieldPath<Va
 > {
   name: Name;
   options: readonly Option<FieldPathValue<Values, Name>>[];
-  /** `segments` suits up to five short labels; `chips` wraps any number. */
-  variant?: 'segments' | 'chips';
+  /** `segments` suits up to five short labels; `chips` wraps any number; `rows` suits long labels. */
+  variant?: 'segments' | 'chips' | 'rows';
 }
 
 /** One of a few options. */
@@ -32,7 +42,7 @@ export function ChoiceField<Values extends FieldValues, Name extends FieldPath<V
   } = useController({ control, name });
   return (
     <FieldFrame {...frameProps} focusRef={ref} error={fieldState.error?.message}>
-      {variant === 'segments' ? (
+      {variant === 'segments' && (
         <Segments
           kind="radio"
           label={frameProps.label}
@@ -40,7 +50,8 @@ export function ChoiceField<Values extends FieldValues, Name extends FieldPath<V
           value={value}
           onChange={onChange}
         />
-      ) : (
+      )}
+      {variant === 'chips' && (
         <Row wrap role="radiogroup" aria-label={frameProps.label}>
           {options.map((option) => (
             <Chip
@@ -52,6 +63,20 @@ export function ChoiceField<Values extends FieldValues, Name extends FieldPath<V
             />
           ))}
         </Row>
+      )}
+      {variant === 'rows' && (
+        <Column role="radiogroup" aria-label={frameProps.label}>
+          <RowGroup>
+            {options.map((option) => (
+              <RadioRow
+                key={option.label}
+                label={option.label}
+                isSelected={option.value === value}
+                onSelect={() => onChange(option.value)}
+              />
+            ))}
+          </RowGroup>
+        </Column>
       )}
     </FieldFrame>
   );

@@ -1,9 +1,9 @@
 import { MAX_LONG_TEXT_LENGTH } from '@domain/limits';
 import { validateRequiredText } from '@domain/text';
 import type { ReactElement, ReactNode } from 'react';
-import { AppText, Button, Sheet, type SheetProps } from '@/components/ui';
+import { AppText, type SheetProps } from '@/components/ui';
 import { useAppForm } from '@/lib/hooks/use-app-form';
-import { FormFailureBanner } from './FormFailureBanner';
+import { FormSheet } from './FormSheet';
 import { TextField } from './TextField';
 
 interface CommentOptions {
@@ -51,7 +51,7 @@ export function ConfirmSheet({
     },
   });
   return (
-    <Sheet {...sheetProps}>
+    <FormSheet {...sheetProps} form={form} submitLabel={confirmLabel} isDestructive={isDestructive}>
       {message ? <AppText tone="secondary">{message}</AppText> : null}
       {children}
       {comment && (
@@ -64,13 +64,6 @@ export function ConfirmSheet({
           multiline
         />
       )}
-      <FormFailureBanner form={form} />
-      <Button
-        label={confirmLabel}
-        variant={isDestructive ? 'danger' : 'primary'}
-        isBusy={form.isSubmitting}
-        onPress={form.submit}
-      />
-    </Sheet>
+    </FormSheet>
   );
 }

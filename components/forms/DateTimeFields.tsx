@@ -12,6 +12,8 @@ interface WallClockFieldProps<Values extends FieldValues> extends FieldProps<Val
   placeholder?: string;
   /** Where the picker opens while the field is empty. */
   initialValue?: string;
+  /** For a date that is years away, such as a date of birth. */
+  isYearFirst?: boolean;
   formatValue?(value: string): string;
   onSelect?(value: string): void;
 }
@@ -22,6 +24,7 @@ function WallClockField<Values extends FieldValues>({
   mode,
   placeholder,
   initialValue,
+  isYearFirst,
   formatValue,
   onSelect,
   ...frameProps
@@ -56,6 +59,7 @@ function WallClockField<Values extends FieldValues>({
           title={frameProps.label}
           mode={mode}
           initialValue={value || initialValue}
+          isYearFirst={isYearFirst}
           onSelect={selectValue}
           onClose={() => setIsOpen(false)}
         />

@@ -7,6 +7,7 @@ interface DateTimePromptProps {
   mode: 'date' | 'time';
   /** A wall-clock `YYYY-MM-DD` or `HH:mm`, by `mode`. */
   initialValue: string;
+  isYearFirst?: boolean;
   onSelect(value: string): void;
   onClose(): void;
 }
@@ -14,10 +15,10 @@ interface DateTimePromptProps {
 /** The phone's date or time picker, open for as long as it is rendered. */
 export function DateTimePrompt({
   title,
-  mode,
   initialValue,
   onSelect,
   onClose,
+  ...pickerProps
 }: DateTimePromptProps): ReactElement {
   const { presentation, Picker } = useDeviceServices().dateTimePicker;
   const [value, setValue] = useState(initialValue);
@@ -28,10 +29,10 @@ export function DateTimePrompt({
   }
 
   if (presentation === 'dialog')
-    return <Picker mode={mode} value={value} onChange={selectValue} onDismiss={onClose} />;
+    return <Picker {...pickerProps} value={value} onChange={selectValue} onDismiss={onClose} />;
   return (
-    <Sheet title={title} onClose={onClose}>
-      <Picker mode={mode} value={value} onChange={setValue} onDismiss={onClose} />
+    <Sheet title={title} hasDraggableContent onClose={onClose}>
+      <Picker {...pickerProps} value={value} onChange={setValue} onDismiss={onClose} />
       <Button label="Done" onPress={() => selectValue(value)} />
     </Sheet>
   );

@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Screen, type ScreenProps } from '@/components/layout';
-import { Banner, Button, type IconName } from '@/components/ui';
+import { Button, type IconName } from '@/components/ui';
 import type { FormStatus } from '@/lib/hooks/use-app-form';
 import { FormFailureBanner } from './FormFailureBanner';
+import { RestoredDraftBanner } from './RestoredDraftBanner';
 
 interface FormScreenProps extends Omit<ScreenProps, 'footer' | 'toolbar' | 'query'> {
   form: FormStatus;
@@ -37,14 +38,7 @@ export function FormScreen({
         </>
       }
     >
-      {form.hasRestoredDraft && (
-        <Banner
-          tone="info"
-          icon="create-outline"
-          title="Your draft is back"
-          action={{ label: 'Start again', onPress: form.discardDraft }}
-        />
-      )}
+      <RestoredDraftBanner form={form} />
       {children}
     </Screen>
   );

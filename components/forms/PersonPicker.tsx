@@ -1,13 +1,10 @@
-import { normalizeSearchText } from '@domain/text';
 import { useState, type ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import type { Client } from '@/api/generated';
-import { QueryPlaceholder } from '@/components/layout';
-import { Avatar, Button, EmptyState, ListRow, RowGroup, SearchBox, Sheet } from '@/components/ui';
-import { useAppSelector } from '@/lib/hooks/use-app';
-import { useCachedResponses } from '@/lib/hooks/use-cached-responses';
+import { LoadMoreButton, SectionPlaceholder } from '@/components/layout';
+import { Avatar, EmptyState, ListRow, RowGroup, SearchBox, Sheet } from '@/components/ui';
 import { usePagedQuery, type ListQuery } from '@/lib/hooks/use-paged-query';
 import { useSearchText } from '@/lib/hooks/use-search-text';
+import { useSnapshotClients } from '@/lib/hooks/use-snapshot-clients';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 import { PickerBox } from './PickerBox';
 
@@ -22,6 +19,7 @@ const PAGE_SIZE = 20;
 
 interface ResultsProps {
   search: string | undefined;
+  includesInactive?: boolean;
   onSelect(person: Person): void;
 }
 
@@ -30,7 +28,7 @@ function PersonList({
   search,
   onSelect,
 }: ResultsProps & { query: ListQuery<Person & { detail?: string }> }): ReactElement {
-  if (!query.items) return <QueryPlaceholder query={query} />;
+  if (!query.items) return <SectionPlaceholder query={query} />;
   if (query.items.length === 0) {
     return (
       <EmptyState
@@ -58,44 +56,25 @@ function PersonList({
           />
         ))}
       </RowGroup>
-      {query.hasMore && (
-        <Button
-          variant="text"
-          label="Show more"
-          isBusy={query.isLoadingMore}
-          onPress={query.loadMore}
-        />
-      )}
+      <LoadMoreButton query={query} />
     </>
   );
-}
-
-/** The matching clients of a worker's offline snapshot; undefined when there is no snapshot. */
-function useSnapshotClients(search = ''): Client[] | undefined {
-  const clientIds = useAppSelector((state) => state.readCache.clientIds);
-  const clients = useCachedResponses('getClient').filter(({ id }) => clientIds.includes(id));
-  if (clients.length === 0) return undefined;
-  return clients
-    .filter(({ preferredName }) =>
-      normalizeSearchText(preferredName).includes(normalizeSearchText(search)),
-    )
-    .sort((a, b) => a.preferredName.localeCompare(b.preferredName));
 }
 
 function ClientResults(resultsProps: ResultsProps): ReactElement {
   const query = usePagedQuery('listClients', {
     search: resultsProps.search,
-    active: 'true',
+    active: resultsProps.includesInactive ? undefined : 'true',
     limit: PAGE_SIZE,
   });
   const snapshotClients = useSnapshotClients(resultsProps.search);
   const clients = query.failure
     ? (snapshotClients ?? query.items)
     : (query.items ?? snapshotClients);
-  const items = clients?.map(({ id, preferredName, suburb }) => ({
+  const items = clients?.map(({ id, preferredName, suburb, active }) => ({
     id,
     name: preferredName,
-    detail: suburb,
+    detail: active ? suburb : 'Inactive',
   }));
   return <PersonList {...resultsProps} query={{ ...query, items }} />;
 }
@@ -104,24 +83,32 @@ function WorkerResults(resultsProps: ResultsProps): ReactElement {
   const query = usePagedQuery('listUsers', {
     search: resultsProps.search,
     role: 'worker',
-    active: 'true',
+    active: resultsProps.includesInactive ? undefined : 'true',
     limit: PAGE_SIZE,
   });
-  return <PersonList {...resultsProps} query={query} />;
+  const items = query.items?.map(({ id, name, active }) => ({
+    id,
+    name,
+    detail: active ? undefined : 'Inactive',
+  }));
+  return <PersonList {...resultsProps} query={{ ...query, items }} />;
 }
 
 interface PersonPickerSheetProps {
   kind: PersonKind;
   /** Offers choosing nobody, under this label. */
   noneLabel?: string;
+  /** Also lists deactivated people, whose records are kept. */
+  includesInactive?: boolean;
   onSelect(person: Person | null): void;
   onClose(): void;
 }
 
-/** Searches active clients or workers on the server. */
+/** Searches clients or workers on the server. */
 export function PersonPickerSheet({
   kind,
   noneLabel,
+  includesInactive,
   onSelect,
   onClose,
 }: PersonPickerSheetProps): ReactElement {
@@ -146,7 +133,7 @@ export function PersonPickerSheet({
           />
         </RowGroup>
       )}
-      <Results search={search} onSelect={selectPerson} />
+      <Results search={search} includesInactive={includesInactive} onSelect={selectPerson} />
     </Sheet>
   );
 }

@@ -1,5 +1,6 @@
 export { ChoiceField, SwitchField } from './ChoiceFields';
 export { ConfirmSheet } from './ConfirmSheet';
+export { DateAndTimeFields } from './DateAndTimeFields';
 export { DateField, TimeField } from './DateTimeFields';
 export { DateTimePrompt } from './DateTimePrompt';
 export { FailedItemBanner } from './FailedItemBanner';
@@ -7,6 +8,7 @@ export { ExportRangeFields, type RangePreset } from './ExportRangeFields';
 export { FieldError, FieldFrame, type FieldProps } from './FieldFrame';
 export { FormFailureBanner } from './FormFailureBanner';
 export { FormScreen } from './FormScreen';
+export { FormSheet } from './FormSheet';
 export { PersonField, PersonPickerSheet, type Person } from './PersonPicker';
 export { PhotoPickerSheet } from './PhotoPicker';
 export { PhotosField } from './PhotosField';

@@ -19,7 +19,7 @@ export function QueryPlaceholder({
       <EmptyState
         icon="lock-closed-outline"
         title="No longer available"
-        message="This has changed, or you're not permitted to see it. Your coordinator can help."
+        message="This has changed, or you're not permitted to see it."
         action={{ label: 'Go back', onPress: goBack }}
       />
     );

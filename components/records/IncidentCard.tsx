@@ -6,9 +6,6 @@ import type { Incident } from '@/api/generated';
 import {
   AppText,
   Badge,
-  Column,
-  Icon,
-  IconTile,
   PressablePanel,
   Row,
   type BadgeProps,
@@ -24,6 +21,7 @@ import {
 import { useCurrentUser, useTimeZone } from '@/lib/hooks/use-app';
 import { useNow, useToday } from '@/lib/hooks/use-now';
 import type { SyncStatus } from '@/lib/sync/overlay';
+import { CardHeading } from './CardHeading';
 import { SYNC_BADGES } from './SyncBadge';
 
 type ShownIncident = Incident & { syncStatus?: SyncStatus };
@@ -78,23 +76,15 @@ export const IncidentCard = memo(function IncidentCard({
   return (
     <PressablePanel
       label={[title, subtitle, ...badges.map(({ label }) => label)].join(', ')}
+      accessibilityValue={{ text: incident.description }}
       onPress={() => router.push(ROUTES.incident(incident.id))}
     >
-      <Row gap="md">
-        <IconTile
-          name={getIncidentIcon(incident)}
-          tone={INCIDENT_SEVERITY_TONES[incident.severity]}
-        />
-        <Column gap="none" fill>
-          <AppText variant="bodyStrong" numberOfLines={2}>
-            {title}
-          </AppText>
-          <AppText variant="caption" tone="muted">
-            {subtitle}
-          </AppText>
-        </Column>
-        <Icon name="chevron-forward" size={18} tone="muted" />
-      </Row>
+      <CardHeading
+        title={title}
+        subtitle={subtitle}
+        icon={getIncidentIcon(incident)}
+        tone={INCIDENT_SEVERITY_TONES[incident.severity]}
+      />
       <AppText tone="secondary" numberOfLines={2}>
         {incident.description}
       </AppText>

@@ -129,7 +129,7 @@ const styles = StyleSheet.create({
   small: { paddingHorizontal: spacing.lg },
   textOnly: { borderWidth: 0, gap: spacing.xs },
   largeLabel: { fontSize: 16 },
-  fill: { flex: 1 },
+  fill: { flex: 1, paddingHorizontal: spacing.sm },
   iconButton: {
     width: MIN_TOUCH_SIZE,
     height: MIN_TOUCH_SIZE,

@@ -44,7 +44,11 @@ export function ListRow({
   );
   if (!onPress) return content;
   return (
-    <Touchable label={subtitle ? `${title}, ${subtitle}` : title} onPress={onPress}>
+    <Touchable
+      label={subtitle ? `${title}, ${subtitle}` : title}
+
+      onPress={onPress}
+    >
       {content}
     </Touchable>
   );
@@ -87,13 +91,58 @@ export function CheckRow({ label, description, value, onChange }: ToggleRowProps
   );
   if (!onChange)
     return (
-      <View accessible role="checkbox" aria-label={label} aria-checked={value} aria-disabled>
+      <View
+        accessible
+        role="checkbox"
+        aria-label={label}
+        accessibilityHint={description}
+        aria-checked={value}
+        aria-disabled
+      >
         {content}
       </View>
     );
   return (
-    <Touchable role="checkbox" label={label} aria-checked={value} onPress={() => onChange(!value)}>
+    <Touchable
+      role="checkbox"
+      label={label}
+      accessibilityHint={description}
+      aria-checked={value}
+      onPress={() => onChange(!value)}
+    >
       {content}
+    </Touchable>
+  );
+}
+
+interface RadioRowProps extends Pick<ToggleRowProps, 'label' | 'description'> {
+  isSelected: boolean;
+  onSelect(): void;
+}
+
+/** One of several exclusive options, inside a RowGroup. */
+export function RadioRow({
+  label,
+  description,
+  isSelected,
+  onSelect,
+}: RadioRowProps): ReactElement {
+  return (
+    <Touchable
+      role="radio"
+      label={label}
+      accessibilityHint={description}
+      aria-checked={isSelected}
+      onPress={onSelect}
+    >
+      <Row gap="md" style={styles.row}>
+        <Icon
+          name={isSelected ? 'radio-button-on' : 'radio-button-off'}
+          size={24}
+          tone={isSelected ? 'accent' : 'muted'}
+        />
+        <ToggleLabel label={label} description={description} />
+      </Row>
     </Touchable>
   );
 }
@@ -104,6 +153,7 @@ export function SwitchRow({ label, description, value, onChange }: ToggleRowProp
     <Touchable
       role="switch"
       label={label}
+      accessibilityHint={description}
       aria-checked={value}
       disabled={!onChange}
       onPress={() => onChange?.(!value)}
@@ -114,10 +164,17 @@ export function SwitchRow({ label, description, value, onChange }: ToggleRowProp
           style={[
             styles.track,
             value ? styles.trackOn : null,
-            { backgroundColor: value ? colors.accentFill : colors.controlBorder },
+            value
+              ? { backgroundColor: colors.accentFill, borderColor: colors.accentFill }
+              : { borderColor: colors.controlBorder },
           ]}
         >
-          <View style={[styles.thumb, { backgroundColor: colors.onAccent }]} />
+          <View
+            style={[
+              styles.thumb,
+              { backgroundColor: value ? colors.onAccent : colors.controlBorder },
+            ]}
+          />
         </View>
       </Row>
     </Touchable>
@@ -149,7 +206,7 @@ export function DetailRow({ label, icon, children }: DetailRowProps): ReactEleme
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  track: { width: 48, padding: 3, borderRadius: radius.pill },
+  track: { width: 48, padding: 2, borderWidth: 2, borderRadius: radius.pill },
   trackOn: { alignItems: 'flex-end' },
-  thumb: { width: 22, height: 22, borderRadius: radius.pill },
+  thumb: { width: 20, height: 20, borderRadius: radius.pill },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { spacing } from '@/theme';
 import { AppText } from './AppText';
 import { Column, Row } from './Stacks';
@@ -21,7 +21,7 @@ export function SectionHeader({
       <AppText role="heading" variant={variant} tone={variant === 'overline' ? 'muted' : 'primary'}>
         {title}
       </AppText>
-      {accessory}
+      {accessory ? <View style={styles.accessory}>{accessory}</View> : null}
     </Row>
   );
 }
@@ -40,5 +40,7 @@ export function Section({
 
 const styles = StyleSheet.create({
   headline: { minHeight: 32 },
+  // A 48-point button overhangs the row, so that headers with and without one are equally tall.
+  accessory: { flexShrink: 1, marginVertical: -spacing.sm },
   overline: { paddingTop: spacing.xs },
 });

@@ -35,6 +35,8 @@ export interface DateTimePickerProps {
   mode: 'date' | 'time';
   /** A wall-clock `YYYY-MM-DD` or `HH:mm`, by `mode`. */
   value: string;
+  /** Offers the year straight away, for a date that is years from `value`. */
+  isYearFirst?: boolean;
   onChange(value: string): void;
   onDismiss(): void;
 }

@@ -8,7 +8,7 @@ export function createQueueItems({
   write,
   subject,
   photoFileNames = [],
-}: EnqueueRequest): QueueItem[] {
+}: EnqueueRequest): [QueueItem, ...QueueItem[]] {
   const metadata = {
     subject,
     createdAt: new Date().toISOString(),

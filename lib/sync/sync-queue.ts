@@ -52,8 +52,11 @@ export class SyncQueue {
     return this.queue.load();
   }
 
-  /** Resolves once the write is stored, without waiting for the network. Rejects with a RequestFailure. */
-  async enqueueWrite(request: EnqueueRequest): Promise<void> {
+  /**
+   * Resolves to the item's id once the write is stored, without waiting for the network. Rejects
+   * with a RequestFailure.
+   */
+  async enqueueWrite(request: EnqueueRequest): Promise<string> {
     const newItems = createQueueItems(request);
     try {
       await this.queue.load();
@@ -62,6 +65,7 @@ export class SyncQueue {
       await this.sendUnstoredWrite(newItems);
     }
     void this.flushSyncQueue();
+    return newItems[0].id;
   }
 
   async retryItem(itemId: string): Promise<void> {

@@ -4,8 +4,8 @@ import { validateLocalTime } from '@domain/shift';
 import { toInstant, toLocalDateTime } from '@domain/time-zone';
 import type { ReactElement } from 'react';
 import { useRecordManualClockEventMutation, type Shift } from '@/api/generated';
-import { DateField, FormFailureBanner, TextField, TimeField } from '@/components/forms';
-import { AppText, Button, Row, Sheet } from '@/components/ui';
+import { DateAndTimeFields, FormSheet, TextField } from '@/components/forms';
+import { AppText } from '@/components/ui';
 import { useTimeZone } from '@/lib/hooks/use-app';
 import { useAppForm } from '@/lib/hooks/use-app-form';
 import { getNow, useNow } from '@/lib/hooks/use-now';
@@ -31,6 +31,7 @@ export function ManualClockSheet({ shift, kind, onClose }: ManualClockSheetProps
       ...toLocalDateTime(rosteredAt < now ? rosteredAt : now, timeZone),
       reason: '',
     },
+    pinnedFields: ['date', 'time'],
     validate({ reason, ...local }) {
       const event = { kind, reason, deviceAt: toInstant(local, timeZone) };
       const errors = validateManualClockEvent(event, shift, getNow());
@@ -45,11 +46,14 @@ export function ManualClockSheet({ shift, kind, onClose }: ManualClockSheetProps
   });
 
   return (
-    <Sheet title={`Record a clock-${kind}`} subtitle={`For ${shift.workerName}`} onClose={onClose}>
-      <Row gap="md" align="flex-start">
-        <DateField control={form.control} name="date" label="Date" fill />
-        <TimeField control={form.control} name="time" label="Time" fill />
-      </Row>
+    <FormSheet
+      form={form}
+      submitLabel={`Save clock-${kind}`}
+      title={`Record a clock-${kind}`}
+      subtitle={`For ${shift.workerName}`}
+      onClose={onClose}
+    >
+      <DateAndTimeFields control={form.control} />
       <TextField
         control={form.control}
         name="reason"
@@ -60,8 +64,6 @@ export function ManualClockSheet({ shift, kind, onClose }: ManualClockSheetProps
       <AppText variant="caption" tone="muted">
         {"It's recorded under your name and can't be changed afterwards."}
       </AppText>
-      <FormFailureBanner form={form} />
-      <Button label={`Save clock-${kind}`} isBusy={form.isSubmitting} onPress={form.submit} />
-    </Sheet>
+    </FormSheet>
   );
 }
