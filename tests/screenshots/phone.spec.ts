@@ -22,7 +22,9 @@ for (const screen of SCREENS) {
       await expect.soft(page.getByRole('progressbar').first()).toBeVisible();
       await captureState('loading');
       await app.refetchWith('error');
-      await expect.soft(page.getByText("Couldn't load this").first()).toBeVisible();
+      await expect
+        .soft(page.getByText("Couldn't load this").filter({ visible: true }).first())
+        .toBeVisible();
       await captureState('error');
       await app.refetchWith('unreachable');
       await captureState('offline-uncached');
