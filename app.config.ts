@@ -5,7 +5,9 @@ const IDENTIFIER = 'com.alongside.roster';
 const BACKGROUND_COLOR = '#050508';
 const CAMERA_PERMISSION =
   'Alongside uses the camera when you add a photo to a note, an incident report or a client profile.';
-const googleMapsKey = process.env.GOOGLE_MAPS_API_KEY;
+// Google restricts a key to either Android apps or iOS apps, so each platform has its own.
+const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_API_KEY;
+const iosGoogleMapsApiKey = process.env.GOOGLE_MAPS_IOS_API_KEY;
 
 const config: ExpoConfig = {
   name: 'Alongside',
@@ -21,6 +23,10 @@ const config: ExpoConfig = {
     bundleIdentifier: IDENTIFIER,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      // Plain HTTP is allowed only on the local network, where a development build finds its API.
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
   },
   android: {
     package: IDENTIFIER,
@@ -32,13 +38,20 @@ const config: ExpoConfig = {
     },
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.READ_MEDIA_IMAGES',
       'com.google.android.c2dm.permission.RECEIVE',
       'android.permission.RECORD_AUDIO',
       'android.permission.SYSTEM_ALERT_WINDOW',
     ],
   },
-  extra: { hasGoogleMapsKey: Boolean(googleMapsKey) },
+  extra: {
+    hasGoogleMapsKey: {
+      android: Boolean(androidGoogleMapsApiKey),
+      ios: Boolean(iosGoogleMapsApiKey),
+    },
+  },
   plugins: [
     'expo-router',
     [
@@ -73,10 +86,7 @@ const config: ExpoConfig = {
         microphonePermission: false,
       },
     ],
-    [
-      'react-native-maps',
-      { androidGoogleMapsApiKey: googleMapsKey, iosGoogleMapsApiKey: googleMapsKey },
-    ],
+    ['react-native-maps', { androidGoogleMapsApiKey, iosGoogleMapsApiKey }],
   ],
 };
 

@@ -6,6 +6,16 @@ import { useBackgroundRefresh } from '@/lib/session/use-background-refresh';
 // A deep link gets the drawer behind it, so that Back has somewhere to go.
 export const unstable_settings = { anchor: '(drawer)' };
 
+const WORKER_SCREENS = [
+  'requests',
+  'leave/new',
+  'shifts/[id]/index',
+  'shifts/[id]/note',
+  'shifts/[id]/report',
+  'shifts/[id]/timesheet',
+  'timesheets/[id]',
+];
+
 export default function SignedInLayout(): ReactElement {
   const { role } = useCurrentUser();
   useBackgroundRefresh();
@@ -13,7 +23,9 @@ export default function SignedInLayout(): ReactElement {
     <Stack screenOptions={{ headerShown: false }}>
       <Stack.Screen name="(drawer)" />
       <Stack.Protected guard={role === 'worker'}>
-        <Stack.Screen name="requests" />
+        {WORKER_SCREENS.map((name) => (
+          <Stack.Screen key={name} name={name} />
+        ))}
       </Stack.Protected>
       <Stack.Protected guard={role === 'coordinator'}>
         <Stack.Screen name="manage" />

@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, Platform } from 'react-native';
 import { Banner } from '@/components/ui';
 import { describeFailure } from '@/lib/format/failure';
 import type { FormStatus } from '@/lib/hooks/use-app-form';
@@ -8,6 +9,12 @@ export function FormFailureBanner({
 }: {
   form: Pick<FormStatus, 'failure' | 'submit'>;
 }): ReactElement | null {
+  // The banner's live region is announced only on Android.
+  useEffect(() => {
+    if (failure && Platform.OS === 'ios')
+      AccessibilityInfo.announceForAccessibility(describeFailure(failure));
+  }, [failure]);
+
   if (!failure) return null;
   const retry = { label: 'Retry', onPress: () => void submit() };
   if (failure.kind === 'unreachable') {

@@ -41,6 +41,7 @@ function MenuRow({
     <Touchable
       role="link"
       label={item.label}
+      accessibilityValue={count > 0 ? { text: String(count) } : undefined}
       onPress={onPress}
       style={[styles.menuRow, isActive && { backgroundColor: colors.tones.accent.fill }]}
     >

@@ -74,10 +74,14 @@ export function ListScreen<Item extends { id: string }>({
         }
         onEndReached={query.loadMore}
         onEndReachedThreshold={1}
+        onViewableItemsChanged={({ viewableItems }) =>
+          query.onVisibleRowsChange?.(viewableItems.map(({ key }) => key))
+        }
         // By default a row added at the top would appear above the visible area.
         maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={<PullToRefresh refetch={query.refetch} />}
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
         contentContainerStyle={{
           paddingBottom: spacing.md + (frameProps.footer ? 0 : insets.bottom),
         }}

@@ -1,4 +1,4 @@
-import { createContext, useCallback, useRef, type ReactElement } from 'react';
+import { createContext, useCallback, useRef, useState, type ReactElement } from 'react';
 import type { View } from 'react-native';
 import {
   KeyboardAwareScrollView,
@@ -13,8 +13,8 @@ import { QueryBanner } from './QueryBanner';
 import { QueryPlaceholder } from './QueryPlaceholder';
 import { contentStyles, ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
 
-// Keeps a focused field and its error clear of the footer, which rides on the keyboard.
-const KEYBOARD_CLEARANCE = 120;
+// Room under a focused field for its error and the padding of the footer above the keyboard.
+const KEYBOARD_CLEARANCE = 68;
 
 /** Scrolls the enclosing Screen to a view. */
 export const ScrollToViewContext = createContext<((view: View) => void) | null>(null);
@@ -35,6 +35,7 @@ export function Screen({
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const contentRef = useRef<View>(null);
   const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
 
   const scrollToView = useCallback((view: View) => {
     if (!contentRef.current) return;
@@ -46,6 +47,7 @@ export function Screen({
   return (
     <ScreenFrame
       {...frameProps}
+      onFooterLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
       toolbar={
         <>
           {query?.failure && <QueryBanner query={query} />}
@@ -55,7 +57,7 @@ export function Screen({
     >
       <KeyboardAwareScrollView
         ref={scrollRef}
-        bottomOffset={KEYBOARD_CLEARANCE}
+        bottomOffset={footerHeight + KEYBOARD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
         refreshControl={query && <PullToRefresh refetch={query.refetch} />}

@@ -1,6 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column } from '@/components/ui';
@@ -19,9 +19,10 @@ export interface ScreenFrameProps extends ScreenHeaderProps {
 export function ScreenFrame({
   toolbar,
   footer,
+  onFooterLayout,
   children,
   ...headerProps
-}: ScreenFrameProps): ReactElement {
+}: ScreenFrameProps & { onFooterLayout?: ViewProps['onLayout'] }): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   return (
@@ -44,7 +45,7 @@ export function ScreenFrame({
                 },
               ]}
             >
-              <Column gap="sm" style={contentStyles.column}>
+              <Column gap="sm" onLayout={onFooterLayout} style={contentStyles.column}>
                 {footer}
               </Column>
             </View>

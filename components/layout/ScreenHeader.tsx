@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useContext, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { AppText, Avatar, IconButton, Panel, Row, Touchable } from '@/components/ui';
 import { ROUTES } from '@/constants/routes';
 import { useAppSelector, useCurrentUser } from '@/lib/hooks/use-app';
@@ -40,11 +40,16 @@ export interface ScreenHeaderProps {
 export function ScreenHeader({ title, headerAccessory }: ScreenHeaderProps): ReactElement {
   const openMenu = useContext(OpenMenuContext);
   const user = useCurrentUser();
+  function showMenu(): void {
+    Keyboard.dismiss();
+    openMenu?.();
+  }
+
   return (
     <Row>
       <Panel shape="pill" isFlush style={styles.pill}>
         {openMenu ? (
-          <IconButton icon="menu" label="Open menu" onPress={openMenu} />
+          <IconButton icon="menu" label="Open menu" onPress={showMenu} />
         ) : (
           <IconButton icon="chevron-back" label="Back" onPress={goBack} />
         )}

@@ -6,20 +6,17 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { Provider as StoreProvider } from 'react-redux';
 import { ICON_FONT_ASSET } from '@/components/ui';
-import type { DeviceServices } from '@/lib/device/device-services';
-import { AppRuntimeContext, createAppRuntime } from '@/lib/session/app-runtime';
+import { AppRuntimeContext, type AppRuntime } from '@/lib/session/app-runtime';
 import { COLORS, FONT_ASSETS } from '@/theme';
 import { AppSwitcherCover } from './AppSwitcherCover';
 import { UserSettingsProvider } from './UserSettingsProvider';
 
 export interface RootAppProps {
-  services: DeviceServices;
+  runtime: AppRuntime;
   routeContext: ComponentProps<typeof ExpoRoot>['context'];
-  apiBaseUrl: string;
 }
 
-export function RootApp({ services, routeContext, apiBaseUrl }: RootAppProps): ReactElement {
-  const [runtime] = useState(() => createAppRuntime(services, apiBaseUrl));
+export function RootApp({ runtime, routeContext }: RootAppProps): ReactElement {
   const [isSessionRestored, setIsSessionRestored] = useState(false);
   const [areFontsLoaded, fontError] = useFonts({ ...FONT_ASSETS, ...ICON_FONT_ASSET });
   const isReady = isSessionRestored && (areFontsLoaded || fontError !== null);
@@ -29,8 +26,8 @@ export function RootApp({ services, routeContext, apiBaseUrl }: RootAppProps): R
   }, [runtime]);
 
   useEffect(() => {
-    if (isReady) services.system.hideSplashScreen();
-  }, [isReady, services]);
+    if (isReady) runtime.services.system.hideSplashScreen();
+  }, [isReady, runtime]);
 
   return (
     <GestureHandlerRootView style={styles.root}>

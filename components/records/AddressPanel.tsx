@@ -32,6 +32,7 @@ export function AddressPanel({
 }
 
 const styles = StyleSheet.create({
-  map: { height: 104 },
+  // Android's map view ignores pointerEvents, so its parent refuses the touches.
+  map: { height: 104, pointerEvents: 'none' },
   address: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 });

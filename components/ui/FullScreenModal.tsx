@@ -1,6 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
-import type { ReactElement, ReactNode } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { AppState, Modal, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLORS, ColorSchemeContext, spacing } from '@/theme';
@@ -16,6 +16,17 @@ interface FullScreenModalProps {
   children: ReactNode;
 }
 
+function useIsAppActive(): boolean {
+  const [isActive, setIsActive] = useState(true);
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (appState) =>
+      setIsActive(appState === 'active'),
+    );
+    return () => subscription.remove();
+  }, []);
+  return isActive;
+}
+
 /** Covers the screen for as long as it is rendered. It is dark in both themes, to suit photos. */
 export function FullScreenModal({
   title,
@@ -24,6 +35,8 @@ export function FullScreenModal({
   children,
 }: FullScreenModalProps): ReactElement {
   const insets = useSafeAreaInsets();
+  // On iOS a Modal is drawn above the app switcher cover, so it hides its own content.
+  const isAppActive = useIsAppActive();
   return (
     <Modal
       aria-label={title}
@@ -44,7 +57,7 @@ export function FullScreenModal({
             </AppText>
             <IconButton icon="close" variant="surface" label="Close" onPress={onClose} />
           </Row>
-          <View style={styles.content}>{children}</View>
+          <View style={[styles.content, !isAppActive && styles.hidden]}>{children}</View>
           <Row justify="space-evenly" style={styles.controls}>
             {controls}
           </Row>
@@ -58,5 +71,6 @@ const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: COLORS.dark.pageGradient[0] },
   header: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   content: { flex: 1, overflow: 'hidden' },
+  hidden: { opacity: 0 },
   controls: { paddingVertical: spacing.xl },
 });

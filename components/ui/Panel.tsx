@@ -47,18 +47,24 @@ export function Panel({
 }
 
 type PressablePanelProps = PanelProps &
-  Pick<TouchableProps, 'label' | 'onPress'> & { fill?: boolean };
+  Pick<TouchableProps, 'label' | 'accessibilityValue' | 'onPress'> & { fill?: boolean };
 
 /** A card that is one control. It must hold no other control. */
 export function PressablePanel({
   label,
+  accessibilityValue,
   onPress,
   fill,
   style,
   ...panelProps
 }: PressablePanelProps): ReactElement {
   return (
-    <Touchable label={label} onPress={onPress} style={fill && styles.fill}>
+    <Touchable
+      label={label}
+      accessibilityValue={accessibilityValue}
+      onPress={onPress}
+      style={fill && styles.fill}
+    >
       <Panel style={[styles.grow, style]} {...panelProps} />
     </Touchable>
   );

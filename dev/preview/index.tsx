@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import type { ReactElement } from 'react';
 import { TextInput } from 'react-native';
 import { RootApp } from '@/components/providers/RootApp';
+import { createAppRuntime } from '@/lib/session/app-runtime';
 import { routeContext } from '@/route-context';
 import { apiBaseUrl, readSetting, services } from './preview-services';
 import { PreviewPanel } from './PreviewPanel';
@@ -14,12 +15,13 @@ Object.assign(TextInput.State, {
 // Browser tests set the position and the network through this.
 Object.assign(window, { deviceServices: services });
 
+const runtime = createAppRuntime(services, apiBaseUrl);
 const isPanelShown = readSetting('panel') !== 'off';
 
 function Preview(): ReactElement {
   return (
     <>
-      <RootApp services={services} routeContext={routeContext} apiBaseUrl={apiBaseUrl} />
+      <RootApp runtime={runtime} routeContext={routeContext} />
       {isPanelShown && <PreviewPanel />}
     </>
   );

@@ -6,7 +6,10 @@ import { createAppStore } from '@/lib/store/store';
 import { SessionManager } from './session-manager';
 import type { SessionDependencies } from './user-data';
 
-/** The app's long-lived objects, built once by RootApp. */
+/**
+ * The app's long-lived objects, built once by the entry point. Android mounts RootApp again when it
+ * recreates the activity, and a second sync queue would overwrite what the first has stored.
+ */
 export interface AppRuntime extends SessionDependencies {
   sessionManager: SessionManager;
 }

@@ -11,42 +11,16 @@ import { openUserData, type SessionDependencies, type UserData } from './user-da
 export class SessionManager {
   private readonly storedUser: PersistedValue<{ user: CurrentUser | null }>;
   private userData: UserData | null = null;
+  private restoration: Promise<void> | null = null;
 
   constructor(private readonly dependencies: SessionDependencies) {
     this.storedUser = openStoredUser(dependencies.services.keyValueStorage);
   }
 
-  /** Starts from the stored session, with no network request. */
-  async restoreSession(): Promise<void> {
-    const { store, services } = this.dependencies;
-    // A kill during an import or a share leaves that file in the cache.
-    services.documents.deleteCachedFiles().catch(console.error);
-    const storedPreferences = openStoredPreferences(services.keyValueStorage);
-    const [preferences, stored, token] = await Promise.all([
-      storedPreferences.load(),
-      this.storedUser.load(),
-      services.tokenStorage.readToken().catch(() => null),
-    ]);
-    if (preferences.status === 'loaded') store.dispatch(preferencesChanged(preferences.state));
-    mirrorToStorage(store, {
-      select: (state) => state.preferences,
-      save: storedPreferences.save,
-      delayMs: 0,
-    });
-    mirrorToStorage(store, {
-      select: (state) => state.session.user,
-      save: (user) => this.storedUser.save({ user }),
-      delayMs: 0,
-    });
-
-    if (token && stored.status === 'loaded' && stored.state.user) {
-      await this.openSession({ token, user: stored.state.user });
-      return;
-    }
-    // An iOS keychain entry survives a reinstall, which the stored user does not.
-    if (stored.status === 'missing')
-      await Promise.allSettled([services.tokenStorage.deleteToken()]);
-    store.dispatch(sessionEnded({ isExpired: false }));
+  /** Starts from the stored session, with no network request. Only the first call reads storage. */
+  restoreSession(): Promise<void> {
+    this.restoration ??= this.loadStoredSession();
+    return this.restoration;
   }
 
   async signIn(session: Session): Promise<void> {
@@ -77,6 +51,38 @@ export class SessionManager {
 
   async flushStorage(): Promise<void> {
     await this.userData?.flush();
+  }
+
+  private async loadStoredSession(): Promise<void> {
+    const { store, services } = this.dependencies;
+    // A kill during an import or a share leaves that file in the cache.
+    services.documents.deleteCachedFiles().catch(console.error);
+    const storedPreferences = openStoredPreferences(services.keyValueStorage);
+    const [preferences, stored, token] = await Promise.all([
+      storedPreferences.load(),
+      this.storedUser.load(),
+      services.tokenStorage.readToken().catch(() => null),
+    ]);
+    if (preferences.status === 'loaded') store.dispatch(preferencesChanged(preferences.state));
+    mirrorToStorage(store, {
+      select: (state) => state.preferences,
+      save: storedPreferences.save,
+      delayMs: 0,
+    });
+    mirrorToStorage(store, {
+      select: (state) => state.session.user,
+      save: (user) => this.storedUser.save({ user }),
+      delayMs: 0,
+    });
+
+    if (token && stored.status === 'loaded' && stored.state.user) {
+      await this.openSession({ token, user: stored.state.user });
+      return;
+    }
+    // An iOS keychain entry survives a reinstall, which the stored user does not.
+    if (stored.status === 'missing')
+      await Promise.allSettled([services.tokenStorage.deleteToken()]);
+    store.dispatch(sessionEnded({ isExpired: false }));
   }
 
   private async openSession({ token, user }: Session): Promise<void> {

@@ -37,5 +37,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 // expo-linking reads the URL scheme from the app manifest, which only a build has.
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
+  getLinkingURL: jest.fn(() => null),
   createURL: (path: string) => `alongside://${path}`,
 }));

@@ -7,11 +7,14 @@ import {
   waitFor,
 } from '@testing-library/react-native';
 import { getAdapter } from 'axios';
+import { getLinkingURL } from 'expo-linking';
 import { router } from 'expo-router';
 import { getMockContext } from 'expo-router/build/testing-library/mock-config';
+import { Linking } from 'react-native';
 import { RootApp } from '@/components/providers/RootApp';
 import { createFakeDeviceServices, type FakeDeviceServices } from '@/dev/fakes';
 import { createMemoryStorage } from '@/dev/fakes/fake-storage';
+import { createAppRuntime, type AppRuntime } from '@/lib/session/app-runtime';
 import { openStoredUser } from '@/lib/session/stored-values';
 import { cancelAppTimers, installAppTimers, uninstallAppTimers } from './app-timers';
 import { startDevServer, type DevServer } from './dev-server';
@@ -22,6 +25,13 @@ const DEFAULT_NOW = '2027-01-11T08:50+11:00';
 
 /** The server of the current test file. */
 export let server: DevServer;
+let serverOptions: Parameters<typeof startDevServer>[0];
+let runtime: AppRuntime;
+
+/** Call it at the top level of a test file, before the server starts. */
+export function configureServer(options: typeof serverOptions) {
+  serverOptions = options;
+}
 
 /** Moves the clocks of the app and the server. Both keep ticking from there. */
 export async function setTime(instant: string) {
@@ -30,7 +40,7 @@ export async function setTime(instant: string) {
 }
 
 beforeAll(async () => {
-  server = await startDevServer();
+  server = await startDevServer(serverOptions);
 });
 afterAll(() => server.stop());
 
@@ -40,11 +50,23 @@ beforeEach(async () => {
 });
 afterEach(async () => {
   await cleanupAsync();
+  setLaunchUrl(null);
   uninstallAppTimers();
 });
 
 export function createPhone(storedValues = new Map<string, string>()) {
   return createFakeDeviceServices(getAdapter('http'), createMemoryStorage(storedValues));
+}
+
+/** Sets the link that starts the app. Expo Router reads it from a different module on each platform. */
+export function setLaunchUrl(url: string | null) {
+  jest.mocked(getLinkingURL).mockReturnValue(url);
+  jest.mocked(Linking.getInitialURL).mockResolvedValue(url);
+}
+
+async function mountApp() {
+  render(<RootApp runtime={runtime} routeContext={getMockContext('./app')} />);
+  await screen.findAllByRole('heading');
 }
 
 /** Starts the real app. With `account`, the phone already holds that user's session. */
@@ -55,11 +77,15 @@ export async function launchApp(account?: Account, phone: FakeDeviceServices = c
     await storedUser.save({ user: account.session.user });
     await phone.tokenStorage.writeToken(account.session.token);
   }
-  render(
-    <RootApp services={phone} routeContext={getMockContext('./app')} apiBaseUrl={server.baseUrl} />,
-  );
-  await screen.findAllByRole('heading');
+  runtime = createAppRuntime(phone, server.baseUrl);
+  await mountApp();
   return phone;
+}
+
+/** Mounts the app again in the same process, as Android does when it recreates the activity. */
+export async function remountApp() {
+  screen.unmount();
+  await mountApp();
 }
 
 /** Kills the app and starts it again from what the phone has stored. */

@@ -6,6 +6,7 @@ import { isBlank, validateTextLength } from '@domain/text';
 import { formatTime, formatTimeRange } from '@domain/time-format';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
+import { AppState } from 'react-native';
 import type { Shift } from '@/api/generated';
 import { FormFailureBanner, TextField } from '@/components/forms';
 import { Button, Sheet } from '@/components/ui';
@@ -25,6 +26,19 @@ function usePosition(): { position: PositionResult | null; retry(): void } {
   useEffect(() => {
     if (!position) void location.getCurrentPosition().then(setPosition);
   }, [location, position]);
+
+  // While the app is in the background, the phone can move and its permission can change.
+  useEffect(() => {
+    if (!position) return;
+    // Android's permission prompt also ends in `active`, which alone must not prompt again.
+    let hasLeftApp = false;
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'background') hasLeftApp = true;
+      if (appState === 'active' && hasLeftApp) setPosition(null);
+    });
+    return () => subscription.remove();
+  }, [position]);
+
   return { position, retry: () => setPosition(null) };
 }
 

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { Banner } from '@/components/ui';
+import { Banner, useAndroidBack } from '@/components/ui';
 import { useAppSelector } from '@/lib/hooks/use-app';
 import { CodeStep } from '../components/CodeStep';
 import { EmailStep } from '../components/EmailStep';
@@ -18,6 +18,8 @@ export function SignInScreen(): ReactElement {
   function showEmailStep(): void {
     setStep({ name: 'email', email: step.email });
   }
+
+  useAndroidBack(showEmailStep, step.name !== 'email');
 
   return (
     <SignInFrame>

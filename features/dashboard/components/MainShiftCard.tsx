@@ -3,8 +3,10 @@ import { formatTimeRange } from '@domain/time-format';
 import { toLocalDate } from '@domain/time-zone';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import type { Shift } from '@/api/generated';
 import { ClientAvatar } from '@/components/records/ClientAvatar';
+import { SYNC_BADGES } from '@/components/records/SyncBadge';
 import {
   AppText,
   Badge,
@@ -17,10 +19,16 @@ import {
   type ButtonProps,
 } from '@/components/ui';
 import { ROUTES } from '@/constants/routes';
-import { formatDay, formatMinutes, formatShiftLength } from '@/lib/format/dates';
+import {
+  formatDay,
+  formatMinutes,
+  formatShiftLength,
+  preventTimeWrapping,
+} from '@/lib/format/dates';
 import { getShiftTitle } from '@/lib/format/shifts';
-import { useTimeZone } from '@/lib/hooks/use-app';
+import { useAppSelector, useTimeZone } from '@/lib/hooks/use-app';
 import { useNow } from '@/lib/hooks/use-now';
+import { findClockItem } from '@/lib/sync/overlay';
 
 const COUNTDOWN_MINUTES = 6 * 60;
 
@@ -48,6 +56,9 @@ export function MainShiftCard({
 }): ReactElement {
   const timeZone = useTimeZone();
   const now = useNow();
+  const clockInSyncStatus = useAppSelector(
+    (state) => findClockItem(state.sync.items, shift.id, 'in')?.status,
+  );
   const title = getShiftTitle(shift);
   const times = `${formatTimeRange(shift.start, shift.end, timeZone)} · ${formatShiftLength(shift)}`;
   return (
@@ -60,16 +71,17 @@ export function MainShiftCard({
       </Row>
       <Touchable
         label={`${title}, ${times}, open shift`}
+        accessibilityValue={{ text: shift.client.address ?? undefined }}
         onPress={() => router.push(ROUTES.shift(shift.id))}
       >
         <Column>
           <Row gap="md">
             <ClientAvatar client={shift.client} size="large" isOnAccent />
             <Column gap="none" fill>
-              <AppText variant="title" tone="onAccent">
+              <AppText variant="title" tone="onAccent" numberOfLines={2}>
                 {title}
               </AppText>
-              <AppText tone="onAccent">{times}</AppText>
+              <AppText tone="onAccent">{preventTimeWrapping(times)}</AppText>
             </Column>
             <Icon name="chevron-forward" size={18} tone="onAccent" />
           </Row>
@@ -83,8 +95,15 @@ export function MainShiftCard({
           )}
         </Column>
       </Touchable>
-      {clockButton && (
-        <Button variant={clockButton.disabled ? 'onAccent' : 'inverse'} {...clockButton} />
+      {clockInSyncStatus && (
+        <Row>
+          <Badge {...SYNC_BADGES[clockInSyncStatus]} tone="onAccent" />
+        </Row>
+      )}
+      {clockButton?.disabled ? (
+        <Button variant="onAccent" size="small" style={styles.disabledButton} {...clockButton} />
+      ) : (
+        clockButton && <Button variant="inverse" {...clockButton} />
       )}
       {shift.clockInAt && (
         <Button
@@ -98,3 +117,8 @@ export function MainShiftCard({
     </FeaturePanel>
   );
 }
+
+const styles = StyleSheet.create({
+  // The label is the opening time, which the usual disabled opacity makes unreadable on the gradient.
+  disabledButton: { opacity: 1, backgroundColor: 'transparent', borderStyle: 'dashed' },
+});

@@ -10,7 +10,7 @@ import { useTimeZone } from '@/lib/hooks/use-app';
 import { useToday } from '@/lib/hooks/use-now';
 import { usePagedQuery } from '@/lib/hooks/use-paged-query';
 import { useSearchText } from '@/lib/hooks/use-search-text';
-import { useOverlaidShifts } from '@/lib/hooks/use-shift';
+import { useWorkedShifts } from '@/lib/hooks/use-worked-shifts';
 import { DateFilterSheet } from '../components/DateFilterSheet';
 import { PastShiftCard } from '../components/PastShiftCard';
 
@@ -32,9 +32,10 @@ export function PastShiftsScreen(): ReactElement {
   const [range, setRange] = useState<LocalDateRange>({});
   const [isFilterOpen, setIsFilterOpen] = useState(false);
   const query = usePagedQuery('listPastShifts', { search, ...range });
-  const shifts = useOverlaidShifts(query.items);
-  const rows = useMemo(() => shifts && groupShiftsByDay(shifts, timeZone), [shifts, timeZone]);
   const rangeText = describeRange(range, useToday());
+  const isFiltered = Boolean(search || rangeText);
+  const shifts = useWorkedShifts(query.items, { includesUnsent: !isFiltered });
+  const rows = useMemo(() => shifts && groupShiftsByDay(shifts, timeZone), [shifts, timeZone]);
 
   function clearFilters(): void {
     setText('');
@@ -88,8 +89,8 @@ export function PastShiftsScreen(): ReactElement {
           <PastShiftCard shift={row.shift} />
         )
       }
-      empty={search || rangeText ? noMatches : NO_PAST_SHIFTS}
-      listProps={{ getItemType: getRowType, keyboardDismissMode: 'on-drag' }}
+      empty={isFiltered ? noMatches : NO_PAST_SHIFTS}
+      listProps={{ getItemType: getRowType }}
     />
   );
 }

@@ -1,12 +1,12 @@
 import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import MapView, { Circle, Marker, PROVIDER_GOOGLE } from 'react-native-maps';
 import { useActiveColorScheme, useColors } from '@/theme';
 import type { MapPinProps } from '../device-services';
 
 /** react-native-maps crashes when it is mounted without a Google Maps key. */
-export const isMapAvailable = Constants.expoConfig?.extra?.hasGoogleMapsKey === true;
+export const isMapAvailable = Constants.expoConfig?.extra?.hasGoogleMapsKey?.[Platform.OS] === true;
 
 const REGION_SPAN_DEGREES = 0.008;
 
@@ -34,5 +34,5 @@ export function NativeMapPin({ lat, lng, radiusM }: MapPinProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  map: { flex: 1, pointerEvents: 'none' },
+  map: { flex: 1 },
 });

@@ -10,15 +10,15 @@ export function resolveApiBaseUrl(
   configuredUrl: string | undefined,
   metroHostUri = Constants.expoConfig?.hostUri,
 ): string {
+  const baseUrl = configuredUrl?.replace(/\/$/, '');
   if (metroHostUri)
     return (
-      configuredUrl ||
-      `http://${new URL(`http://${metroHostUri}`).hostname}:${DEVELOPMENT_API_PORT}`
+      baseUrl || `http://${new URL(`http://${metroHostUri}`).hostname}:${DEVELOPMENT_API_PORT}`
     );
-  if (!configuredUrl?.startsWith('https://')) {
+  if (!baseUrl?.startsWith('https://')) {
     throw new Error(
       `EXPO_PUBLIC_API_URL must be an https:// URL in a release build, got "${configuredUrl}"`,
     );
   }
-  return configuredUrl.replace(/\/$/, '');
+  return baseUrl;
 }

@@ -11,7 +11,7 @@ export const nativeAppSwitcher: AppSwitcherService = {
       ScreenCapture.preventScreenCaptureAsync().catch(console.error);
       return () => void ScreenCapture.allowScreenCaptureAsync().catch(console.error);
     }
-    // The native blur applies at once, and hides the screen until the cover is drawn.
+    // The native blur hides the screen when JavaScript is too busy to draw the cover in time.
     ScreenCapture.enableAppSwitcherProtectionAsync(FULL_BLUR_INTENSITY).catch(console.error);
     const subscription = AppState.addEventListener('change', (appState) =>
       onCoverChange(appState !== 'active'),

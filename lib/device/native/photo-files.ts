@@ -13,12 +13,15 @@ function getPhotoFile(fileName: string): File {
 
 async function storeResizedCopy(sourceUri: string): Promise<string> {
   const manipulator = ImageManipulator.manipulate(sourceUri);
-  const { width, height } = await manipulator.renderAsync();
+  const original = await manipulator.renderAsync();
+  const { width, height } = original;
   if (Math.max(width, height) > MAX_EDGE_PIXELS) {
     manipulator.resize(width >= height ? { width: MAX_EDGE_PIXELS } : { height: MAX_EDGE_PIXELS });
   }
   const image = await manipulator.renderAsync();
   const jpeg = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  // Each holds a decoded bitmap, which would otherwise stay in memory until garbage collection.
+  [original, image, manipulator].forEach((sharedObject) => sharedObject.release());
 
   const fileName = `${uuidv4()}.jpg`;
   new Directory(Paths.document, 'photos').create({ idempotent: true });
