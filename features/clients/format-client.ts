@@ -24,8 +24,3 @@ export function formatAddress({ address, suburb }: Pick<Client, 'address' | 'sub
 export function formatCoordinates({ lat, lng }: Pick<Client, 'lat' | 'lng'>): string {
   return lat === null || lng === null ? '' : `${lat}, ${lng}`;
 }
-
-/** "430 123 456" */
-export function formatNdisNumber(digits: string): string {
-  return digits.replace(/(\d{3})(?=\d)/g, '$1 ');
-}

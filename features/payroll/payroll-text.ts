@@ -1,5 +1,10 @@
 import { formatCount } from '@domain/text';
-import type { PayPeriodSummary, PayrollBlocker, PayrollBlockerCounts } from '@/api/generated';
+import type {
+  PayPeriodSummary,
+  PayPeriodWorker,
+  PayrollBlocker,
+  PayrollBlockerCounts,
+} from '@/api/generated';
 import { formatHours } from '@/lib/format/dates';
 
 type PayrollTotals = PayPeriodSummary['totals'];
@@ -26,4 +31,16 @@ export function formatTotals(totals: PayrollTotals): string {
 
 export function countBlockers(counts: PayrollBlockerCounts): number {
   return counts.no_timesheet + counts.not_submitted + counts.not_approved;
+}
+
+/** "Mia Tran" or "Mia Tran and 2 others": the workers who have a blocker for `reason`. */
+export function formatBlockedWorkers(
+  workers: PayPeriodWorker[],
+  reason: PayrollBlocker['reason'],
+): string {
+  const [firstName = '', ...otherNames] = workers
+    .filter((worker) => worker.blockerCounts[reason] > 0)
+    .map((worker) => worker.workerName);
+  if (otherNames.length === 0) return firstName;
+  return `${firstName} and ${formatCount(otherNames.length, 'other')}`;
 }

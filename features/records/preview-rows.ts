@@ -12,14 +12,23 @@ export interface PreviewRow {
   tone: Tone;
 }
 
-function toPreviewRow({ rowNumber, name, detail }: ImportRow, skipReason?: string): PreviewRow {
+function toPreviewRow({ rowNumber, name, detail }: ImportRow): PreviewRow {
   return {
     id: `row:${rowNumber}`,
     title: name,
-    subtitle: [`Row ${rowNumber}`, detail, skipReason].filter(Boolean).join(' · '),
-    icon: skipReason ? 'checkmark' : 'person-add-outline',
-    tone: skipReason ? 'neutral' : 'success',
+    subtitle: `Row ${rowNumber} · ${detail}`,
+    icon: 'person-add-outline',
+    tone: 'success',
   };
+}
+
+function toSkippedRow(row: ImportRow): PreviewRow {
+  return { ...toPreviewRow(row), icon: 'checkmark', tone: 'neutral' };
+}
+
+export function getInitialTab({ problemCount, newRows }: ImportResult): PreviewTab {
+  if (problemCount > 0) return 'problems';
+  return newRows.length > 0 ? 'new' : 'skipped';
 }
 
 export function groupPreviewRows(result: ImportResult): Record<PreviewTab, PreviewRow[]> {
@@ -31,10 +40,12 @@ export function groupPreviewRows(result: ImportResult): Record<PreviewTab, Previ
       icon: 'alert-circle-outline',
       tone: 'danger',
     })),
-    new: result.newRows.map((row) => toPreviewRow(row)),
+    new: result.newRows.map(toPreviewRow),
     skipped: [
-      ...result.existingRows.map((row) => toPreviewRow(row, 'Already in Alongside')),
-      ...result.repeatedRows.map((row) => toPreviewRow(row, 'Repeats an earlier row')),
+      ...result.existingRows.map(toSkippedRow),
+      ...result.repeatedRows.map((row) =>
+        toSkippedRow({ ...row, detail: 'Repeats an earlier row' }),
+      ),
     ],
   };
 }

@@ -4,7 +4,6 @@ import { v4 as uuidv4 } from 'uuid';
 import {
   useImportClientsMutation,
   useImportUsersMutation,
-  type ImportClientsApiArg,
   type ImportResult,
 } from '@/api/generated';
 import { toRequestFailure, type RequestFailure } from '@/api/http/request-failure';
@@ -51,14 +50,7 @@ export function useImport(kind: ImportKind): ImportState {
     { uploadPart, clientTempId }: ImportFile,
     { dryRun, sendInvitations = false }: UploadOptions,
   ): Promise<ImportResult> {
-    const formData = new FormData();
-    formData.append('clientTempId', clientTempId);
-    formData.append('file', uploadPart);
-    // The generated type lists the multipart fields; the request itself takes FormData.
-    const request = {
-      dryRun: String(dryRun),
-      body: formData as unknown as ImportClientsApiArg['body'],
-    };
+    const request = { dryRun: String(dryRun), body: { clientTempId, file: uploadPart } };
     return kind === 'clients'
       ? importClients(request).unwrap()
       : importUsers({ ...request, sendInvitations: String(sendInvitations) }).unwrap();

@@ -230,7 +230,7 @@ describe('a coordinator', () => {
 
   it('moves a closed incident to the Closed list', async () => {
     await openIncident();
-    await press('Close');
+    await press('Close incident');
     await typeText('Outcome', 'A non-slip mat is in place.');
     await press('Close incident');
     await waitUntilAbsent('Start review');
@@ -240,6 +240,14 @@ describe('a coordinator', () => {
     await press('Closed', 'tab');
 
     expect(await screen.findByRole('button', { name: /^Injury, .*Closed$/ })).toBeOnTheScreen();
+  });
+
+  it("opens the reporter's profile", async () => {
+    await openIncident();
+
+    await press(/^Reported by Mia Tran/);
+
+    expect(await screen.findByRole('heading', { name: 'Mia Tran' })).toBeOnTheScreen();
   });
 
   it('appends a follow-up', async () => {
@@ -273,9 +281,9 @@ describe('a coordinator', () => {
     await openIncident();
 
     await markReportable('Serious injury');
-    await screen.findByText("It can't be closed until each Commission notification is recorded.");
+    await screen.findByText('Record each notification before closing.');
 
-    expect(screen.getByRole('button', { name: 'Close' })).toBeDisabled();
+    expect(screen.getByRole('button', { name: 'Close incident' })).toBeDisabled();
   });
 
   it('can close an incident once its notification is recorded', async () => {
@@ -287,7 +295,7 @@ describe('a coordinator', () => {
     await press('Save notification');
     await screen.findByText('Reference RI-20991');
 
-    expect(screen.getByRole('button', { name: 'Close' })).toBeEnabled();
+    expect(screen.getByRole('button', { name: 'Close incident' })).toBeEnabled();
   });
 
   it('reverses a mistaken classification with a reason', async () => {

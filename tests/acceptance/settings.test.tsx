@@ -156,10 +156,27 @@ it("shows the organization's new time zone as soon as it is saved", async () => 
   await press(/^Wattle Support Services, /);
 
   await press(/^Time zone, /);
-  await press('Perth', 'checkbox');
+  await press('Perth', 'radio');
   await press('Save changes');
 
   expect(await screen.findByText('Perth time')).toBeOnTheScreen();
+});
+
+it("keeps another coordinator's change to an untouched organization field", async () => {
+  const { coordinator } = await createProvider(server);
+  await launchApp(coordinator);
+  await openRoute('/manage/organization');
+  await typeText('Clock-in radius', '500');
+  await coordinator.api.patch('/organization', { onCallPhone: '0491 570 156' });
+
+  await press('Save changes');
+
+  await waitFor(async () =>
+    expect((await coordinator.api.get('/me')).organization).toMatchObject({
+      clockRadiusM: 500,
+      onCallPhone: '0491 570 156',
+    }),
+  );
 });
 
 it('shows a field error for a clock radius of 5 metres', async () => {

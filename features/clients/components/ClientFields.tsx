@@ -26,6 +26,7 @@ export function ClientFields({ form }: { form: AppForm<ClientFormValues> }): Rea
         name="dob"
         label="Date of birth"
         initialValue={INITIAL_DATE_OF_BIRTH}
+        isYearFirst
         formatValue={formatDateOfBirth}
       />
 

@@ -1,7 +1,7 @@
 import type { Instant } from '@domain/instant';
 import { formatDateWithYear } from '@domain/time-format';
 import { toLocalDate } from '@domain/time-zone';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import type { Client } from '@/api/generated';
 import { ClientAvatar } from '@/components/records/ClientAvatar';
 import { HandoverSection } from '@/components/records/HandoverSection';
@@ -13,7 +13,7 @@ import { useToday } from '@/lib/hooks/use-now';
 import { formatAddress, formatBirthAndAge } from '../format-client';
 import { EmergencyContactPanel } from './EmergencyContactPanel';
 
-const BLANK_TEXT = 'Nothing recorded yet.';
+const BLANK_TEXT = 'None recorded';
 
 function AccessEndBanner({ accessEndsAt }: { accessEndsAt: Instant }): ReactElement {
   const endDate = formatDateWithYear(toLocalDate(accessEndsAt, useTimeZone()));
@@ -27,8 +27,14 @@ function AccessEndBanner({ accessEndsAt }: { accessEndsAt: Instant }): ReactElem
   );
 }
 
+interface ClientProfileProps {
+  client: Client;
+  /** Drawn under the medical alerts. */
+  actions?: ReactNode;
+}
+
 /** The part of a profile that both roles see. */
-export function ClientProfile({ client }: { client: Client }): ReactElement {
+export function ClientProfile({ client, actions }: ClientProfileProps): ReactElement {
   const today = useToday();
   return (
     <>
@@ -40,8 +46,14 @@ export function ClientProfile({ client }: { client: Client }): ReactElement {
       />
       <MedicalAlertsPanel text={client.medicalAlerts} />
       {client.accessEndsAt && <AccessEndBanner accessEndsAt={client.accessEndsAt} />}
+      {actions}
       <EmergencyContactPanel text={client.emergencyContact} />
       <RowGroup>
+        {client.medicalAlerts === '' && (
+          <DetailRow icon="medkit-outline" label="Medical alerts">
+            {BLANK_TEXT}
+          </DetailRow>
+        )}
         <DetailRow icon="chatbubbles-outline" label="Communication">
           {client.communication || BLANK_TEXT}
         </DetailRow>

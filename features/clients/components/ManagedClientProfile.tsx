@@ -2,29 +2,44 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useUpdateClientMutation, type Client } from '@/api/generated';
 import { Screen } from '@/components/layout';
+import { ActionTiles, type TileAction } from '@/components/records/ActionTiles';
 import { AssignmentsSection } from '@/components/records/AssignmentsSection';
 import { useRosterConfirmation } from '@/components/records/use-roster-confirmation';
 import { Button, ListRow, RowGroup, Section } from '@/components/ui';
 import { ROUTES } from '@/constants/routes';
+import { formatNdisNumber } from '@/lib/format/names';
 import { describeFutureShifts } from '@/lib/format/shifts';
 import { useAction } from '@/lib/hooks/use-action';
 import type { QueryStatus } from '@/lib/hooks/use-cached-query';
 import { useToast } from '@/lib/hooks/use-toast';
-import { formatNdisNumber } from '../format-client';
 import { ClientProfile } from './ClientProfile';
 
-function RecordsSection({ client }: { client: Client }): ReactElement {
+function listRecordActions(clientId: string): TileAction[] {
+  return [
+    {
+      label: 'Timeline',
+      icon: 'reader-outline',
+      tone: 'info',
+      onPress: () => router.push(ROUTES.clientTimeline(clientId)),
+    },
+    {
+      label: 'Export record',
+      icon: 'share-outline',
+      onPress: () => router.push(ROUTES.clientRecord(clientId)),
+    },
+  ];
+}
+
+function OfficeDetailsSection({ client }: { client: Client }): ReactElement {
   return (
-    <Section title="Records">
+    <Section title="Office details">
       <RowGroup>
         <ListRow
           icon="id-card-outline"
           tone="neutral"
           title={client.legalName || 'No legal name recorded'}
           subtitle={
-            client.ndisNumber
-              ? `NDIS number ${formatNdisNumber(client.ndisNumber)}`
-              : 'No NDIS number recorded'
+            client.ndisNumber ? formatNdisNumber(client.ndisNumber) : 'No NDIS number recorded'
           }
         />
         {client.lat === null && (
@@ -36,18 +51,6 @@ function RecordsSection({ client }: { client: Client }): ReactElement {
             onPress={() => router.push(ROUTES.editClient(client.id))}
           />
         )}
-        <ListRow
-          icon="reader-outline"
-          title="Timeline"
-          subtitle="Notes, reports and incidents"
-          onPress={() => router.push(ROUTES.clientTimeline(client.id))}
-        />
-        <ListRow
-          icon="share-outline"
-          title="Export record"
-          subtitle="Evidence for an audit or a plan review"
-          onPress={() => router.push(ROUTES.clientRecord(client.id))}
-        />
       </RowGroup>
     </Section>
   );
@@ -105,14 +108,14 @@ export function ManagedClientProfile({ client, query }: ManagedClientProfileProp
         )
       }
     >
-      <ClientProfile client={client} />
+      <ClientProfile client={client} actions={<ActionTiles actions={listRecordActions(id)} />} />
       <AssignmentsSection
         listedKind="worker"
         ownerId={id}
         assignments={client.assignments ?? []}
         canAssign={active}
       />
-      <RecordsSection client={client} />
+      <OfficeDetailsSection client={client} />
       {active && (
         <Button variant="dangerText" label="Deactivate client" onPress={confirmDeactivation} />
       )}

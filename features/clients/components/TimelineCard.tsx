@@ -4,16 +4,8 @@ import { formatCount } from '@domain/text';
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import type { TimelineEntry } from '@/api/generated';
-import {
-  AppText,
-  Badge,
-  Column,
-  Icon,
-  IconTile,
-  PressablePanel,
-  Row,
-  type IconName,
-} from '@/components/ui';
+import { CardHeading } from '@/components/records/CardHeading';
+import { AppText, Badge, PressablePanel, Row, type IconName } from '@/components/ui';
 import { ROUTES } from '@/constants/routes';
 import { formatDayAndTime } from '@/lib/format/dates';
 import { INCIDENT_SEVERITY_TONES } from '@/lib/format/incidents';
@@ -68,16 +60,7 @@ export const TimelineCard = memo(function TimelineCard({
       label={[title, badgeLabel, byline, entry.text].filter(Boolean).join(', ')}
       onPress={() => openEntry(entry)}
     >
-      <Row gap="md">
-        <IconTile name={icon} tone={tone} />
-        <Column gap="none" fill>
-          <AppText variant="bodyStrong">{title}</AppText>
-          <AppText variant="caption" tone="muted">
-            {byline}
-          </AppText>
-        </Column>
-        <Icon name="chevron-forward" size={18} tone="muted" />
-      </Row>
+      <CardHeading title={title} subtitle={byline} icon={icon} tone={tone} />
       <AppText tone="secondary" numberOfLines={6}>
         {entry.text}
       </AppText>

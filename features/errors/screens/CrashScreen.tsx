@@ -8,7 +8,7 @@ export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
     <MessagePage
       icon="construct-outline"
       title="Something went wrong"
-      message="Anything you've saved is still on this phone. If it keeps happening, tell your coordinator."
+      message="Anything you've saved is still on this phone. If it keeps happening, close and reopen the app."
       action={{ label: 'Try again', onPress: () => void retry() }}
     />
   );

@@ -26,19 +26,16 @@ const DELIVERY_BANNERS = {
   },
 } as const;
 
-/** Follows a high or critical report, which `description` identifies in the sync queue. */
-export function EscalationScreen({ description }: { description: string }): ReactElement {
+/** Follows a high or critical report, whose queue item `itemId` is removed once it is sent. */
+export function EscalationScreen({ itemId }: { itemId: string }): ReactElement {
   const { system } = useDeviceServices();
   const { onCallPhone } = useCurrentUser().organization;
   const syncStatus = useAppSelector(
-    (state) =>
-      state.sync.items.find(
-        (item) => item.type === 'incident' && item.body.description === description,
-      )?.status,
+    (state) => state.sync.items.find((item) => item.id === itemId)?.status,
   );
   return (
     <Screen
-      title="Incident reported"
+      title="Serious incident"
       footer={<Button variant="secondary" label="Done" onPress={goBack} />}
     >
       <Banner {...DELIVERY_BANNERS[syncStatus ?? 'sent']} />

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import {
   ChoiceField,
+  DateAndTimeFields,
   FailedItemBanner,
   FormScreen,
   PersonField,
@@ -18,7 +19,6 @@ import { useAppForm } from '@/lib/hooks/use-app-form';
 import { getNow } from '@/lib/hooks/use-now';
 import type { QueueItem } from '@/lib/sync/queue-types';
 import { toEnqueueRequest, validateIncidentValues, type IncidentValues } from '../incident-form';
-import { DateAndTimeFields } from './DateAndTimeFields';
 import { EMERGENCY_NUMBER } from './EscalationScreen';
 import { LinkedShiftField } from './LinkedShiftField';
 
@@ -57,7 +57,7 @@ interface IncidentFormProps {
   defaultValues: IncidentValues;
   /** The failed queue item that this report corrects. */
   replacedItem?: QueueItem;
-  onEnqueue(values: IncidentValues): void;
+  onEnqueue(values: IncidentValues, itemId: string): void;
 }
 
 export function IncidentForm({
@@ -75,11 +75,11 @@ export function IncidentForm({
     pinnedFields: ['date', 'time'],
     validate: (values) => validateIncidentValues(values, getNow(), timeZone),
     async onSubmit(values) {
-      await syncQueue.enqueueWrite({
+      const itemId = await syncQueue.enqueueWrite({
         ...toEnqueueRequest(values, timeZone),
         replacedItemId: replacedItem?.id,
       });
-      onEnqueue(values);
+      onEnqueue(values, itemId);
     },
   });
   const { control } = form;
@@ -102,7 +102,7 @@ export function IncidentForm({
         }}
       />
 
-      <SectionHeader variant="overline" title="Who, when and where" />
+      <SectionHeader title="Who, when and where" />
       <PersonField
         control={control}
         name="client"
@@ -111,7 +111,7 @@ export function IncidentForm({
         noneLabel="No client involved"
         onSelect={unlinkOtherClientShift}
       />
-      <DateAndTimeFields control={control} dateLabel="Date" />
+      <DateAndTimeFields control={control} />
       <LinkedShiftField control={control} />
       <TextField
         control={control}
@@ -120,7 +120,7 @@ export function IncidentForm({
         placeholder="Address and room"
       />
 
-      <SectionHeader variant="overline" title="The incident" />
+      <SectionHeader title="The incident" />
       <ChoiceField
         control={control}
         name="category"

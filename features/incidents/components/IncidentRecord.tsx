@@ -52,32 +52,39 @@ export function IncidentRecord({ incident }: { incident: IncidentView }): ReactE
   const user = useCurrentUser();
   const isCoordinator = user.role === 'coordinator';
   const { clientId, shiftId, photoUrls, photoFileNames } = incident;
-  const reporter = incident.reporterId === user.id ? 'you' : incident.reporterName;
+  const isOwn = incident.reporterId === user.id;
   const reportedTime = formatDayAndTime(incident.createdAt, useTimeZone(), useToday());
   const hasPhotos = photoUrls.length > 0 || Boolean(photoFileNames?.length);
   return (
     <>
-      <RowGroup>
-        <DetailRow label="What happened" icon="document-text-outline">
-          {incident.description}
-        </DetailRow>
-        <DetailRow label="Action taken" icon="hand-left-outline">
-          {incident.actionTaken}
-        </DetailRow>
-        <DetailRow label="Where" icon="location-outline">
-          {incident.location}
-        </DetailRow>
-        <DetailRow label="Witnesses" icon="people-outline">
-          {incident.witnesses || 'None recorded'}
-        </DetailRow>
-      </RowGroup>
+      <Section title="Report">
+        <RowGroup>
+          <DetailRow label="What happened" icon="document-text-outline">
+            {incident.description}
+          </DetailRow>
+          <DetailRow label="Action taken" icon="hand-left-outline">
+            {incident.actionTaken}
+          </DetailRow>
+          <DetailRow label="Where" icon="location-outline">
+            {incident.location}
+          </DetailRow>
+          <DetailRow label="Witnesses" icon="people-outline">
+            {incident.witnesses || 'None recorded'}
+          </DetailRow>
+        </RowGroup>
+      </Section>
       {hasPhotos && (
         <Section title="Photos">
           <PhotoStrip photoUrls={photoUrls} photoFileNames={photoFileNames} />
         </Section>
       )}
       <RowGroup>
-        <ListRow icon="create-outline" title={`Reported by ${reporter}`} subtitle={reportedTime} />
+        <ListRow
+          icon="create-outline"
+          title={`Reported by ${isOwn ? 'you' : incident.reporterName}`}
+          subtitle={reportedTime}
+          onPress={isOwn ? undefined : () => router.push(ROUTES.teamMember(incident.reporterId))}
+        />
         {isCoordinator && clientId ? (
           <ListRow
             icon="person-outline"

@@ -6,13 +6,11 @@ import { validateLocalTime } from '@domain/shift';
 import { toInstant, toLocalDateTime } from '@domain/time-zone';
 import type { ReactElement } from 'react';
 import { useRecordIncidentNotificationMutation } from '@/api/generated';
-import { FormFailureBanner, TextField } from '@/components/forms';
-import { Button, Sheet } from '@/components/ui';
+import { DateAndTimeFields, FormSheet, TextField } from '@/components/forms';
 import { useTimeZone } from '@/lib/hooks/use-app';
 import { useAppForm } from '@/lib/hooks/use-app-form';
 import { getNow } from '@/lib/hooks/use-now';
 import { useToast } from '@/lib/hooks/use-toast';
-import { DateAndTimeFields } from './DateAndTimeFields';
 
 interface NotificationSheetProps {
   incidentId: string;
@@ -56,7 +54,9 @@ export function NotificationSheet({
     },
   });
   return (
-    <Sheet
+    <FormSheet
+      form={form}
+      submitLabel="Save notification"
       title={NOTIFICATION_LABELS[kind]}
       subtitle="Record it after you've notified the Commission. This sends them nothing, and can't be changed later."
       onClose={onClose}
@@ -70,8 +70,6 @@ export function NotificationSheet({
         autoCapitalize="characters"
         autoCorrect={false}
       />
-      <FormFailureBanner form={form} />
-      <Button label="Save notification" isBusy={form.isSubmitting} onPress={form.submit} />
-    </Sheet>
+    </FormSheet>
   );
 }

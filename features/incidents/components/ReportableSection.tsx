@@ -70,7 +70,7 @@ export function ReportableSection({ incident }: { incident: Incident }): ReactEl
           subtitle={
             reportable
               ? `Became aware: ${formatDayAndTime(reportable.awareAt, timeZone, today)}`
-              : 'Choose a category to track its due times'
+              : 'Mark it to track the due times'
           }
           onPress={() => setOpenSheet('classify')}
         />

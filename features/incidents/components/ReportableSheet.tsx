@@ -8,14 +8,13 @@ import { toInstant, toLocalDateTime, type LocalDateTime } from '@domain/time-zon
 import type { ReactElement } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import { useMarkIncidentReportableMutation, type Incident } from '@/api/generated';
-import { ChoiceField, FormFailureBanner } from '@/components/forms';
-import { Banner, Button, Sheet } from '@/components/ui';
+import { ChoiceField, DateAndTimeFields, FormSheet } from '@/components/forms';
+import { Banner } from '@/components/ui';
 import { formatDayAndTime } from '@/lib/format/dates';
 import { useTimeZone } from '@/lib/hooks/use-app';
 import { useAppForm } from '@/lib/hooks/use-app-form';
 import { getNow, useToday } from '@/lib/hooks/use-now';
 import { useToast } from '@/lib/hooks/use-toast';
-import { DateAndTimeFields } from './DateAndTimeFields';
 
 interface ReportableValues extends LocalDateTime {
   category: ReportableCategory | null;
@@ -114,7 +113,9 @@ export function ReportableSheet({ incident, onClose }: ReportableSheetProps): Re
     },
   });
   return (
-    <Sheet
+    <FormSheet
+      form={form}
+      submitLabel={reportable ? 'Save changes' : 'Mark as reportable'}
       title="Reportable incident"
       subtitle="Due times run from when your organisation became aware of it."
       onClose={onClose}
@@ -123,18 +124,12 @@ export function ReportableSheet({ incident, onClose }: ReportableSheetProps): Re
         control={form.control}
         name="category"
         label="Commission category"
-        variant="chips"
+        variant="rows"
         options={CATEGORY_OPTIONS}
       />
       <HarmField control={form.control} />
       <DateAndTimeFields control={form.control} dateLabel="Became aware" />
       <DeadlinePreview control={form.control} />
-      <FormFailureBanner form={form} />
-      <Button
-        label={reportable ? 'Save changes' : 'Mark as reportable'}
-        isBusy={form.isSubmitting}
-        onPress={form.submit}
-      />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -63,14 +63,14 @@ export function ReviewActions({ incident }: { incident: Incident }): ReactElemen
     <>
       {isNotificationOutstanding && (
         <AppText variant="caption" tone="secondary" isCentered>
-          {"It can't be closed until each Commission notification is recorded."}
+          Record each notification before closing.
         </AppText>
       )}
       <Row>
         <Button
           fill
           variant={isSubmitted ? 'secondary' : 'primary'}
-          label={isSubmitted ? 'Close' : 'Close incident'}
+          label="Close incident"
           disabled={isNotificationOutstanding}
           onPress={() => setDecision('closed')}
         />

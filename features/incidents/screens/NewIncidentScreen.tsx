@@ -24,10 +24,10 @@ export function NewIncidentScreen(): ReactElement {
   const showToast = useToast();
   const failedItem = useFailedItem('incident', itemId);
   const shiftQuery = useCachedQuery('getShift', shiftId ? { id: shiftId } : skipToken);
-  const [escalatedValues, setEscalatedValues] = useState<IncidentValues | null>(null);
+  const [escalatedItemId, setEscalatedItemId] = useState<string | null>(null);
 
-  function handleEnqueue(values: IncidentValues): void {
-    if (values.severity && isHighSeverity(values.severity)) return setEscalatedValues(values);
+  function handleEnqueue({ severity }: IncidentValues, newItemId: string): void {
+    if (severity && isHighSeverity(severity)) return setEscalatedItemId(newItemId);
     showToast('Incident report saved');
     goBack();
   }
@@ -39,7 +39,7 @@ export function NewIncidentScreen(): ReactElement {
     return { ...blankValues, shift: shiftId ? createUnreadLinkedShift(shiftId, null) : null };
   }
 
-  if (escalatedValues) return <EscalationScreen description={escalatedValues.description.trim()} />;
+  if (escalatedItemId) return <EscalationScreen itemId={escalatedItemId} />;
   if (shiftId && !shiftQuery.data && !shiftQuery.failure) {
     return (
       <PlaceholderScreen

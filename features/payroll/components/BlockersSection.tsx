@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import type { PayPeriodSummary } from '@/api/generated';
 import { Banner, ListRow, RowGroup, Section } from '@/components/ui';
 import { ROUTES } from '@/constants/routes';
-import { countBlockers } from '../payroll-text';
+import { countBlockers, formatBlockedWorkers } from '../payroll-text';
 import { ReminderButton } from './ReminderButton';
 
 export function BlockersSection({ summary }: { summary: PayPeriodSummary }): ReactElement | null {
@@ -28,7 +28,7 @@ export function BlockersSection({ summary }: { summary: PayPeriodSummary }): Rea
             icon="document-outline"
             tone="warning"
             title={`${formatCount(counts.no_timesheet, 'shift')} with no timesheet`}
-            subtitle="Waiting for the worker"
+            subtitle={`Waiting for ${formatBlockedWorkers(workers, 'no_timesheet')}`}
           />
         )}
         {counts.not_submitted > 0 && (
@@ -36,7 +36,7 @@ export function BlockersSection({ summary }: { summary: PayPeriodSummary }): Rea
             icon="create-outline"
             tone="warning"
             title={`${formatCount(counts.not_submitted, 'timesheet')} not submitted`}
-            subtitle="Still a draft, or sent back"
+            subtitle={`Waiting for ${formatBlockedWorkers(workers, 'not_submitted')}`}
           />
         )}
         {counts.not_approved > 0 && (

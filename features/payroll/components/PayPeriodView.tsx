@@ -1,8 +1,10 @@
 import type { ExportRange } from '@domain/export-range';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import type { PayPeriodWorker } from '@/api/generated';
 import { ListScreen } from '@/components/layout';
 import { Button, SectionHeader } from '@/components/ui';
 import { useCachedQuery } from '@/lib/hooks/use-cached-query';
+import { countBlockers } from '../payroll-text';
 import { AdjustmentsRow } from './AdjustmentsRow';
 import { BlockersSection } from './BlockersSection';
 import { ExportSheet } from './ExportSheet';
@@ -11,6 +13,13 @@ import { PeriodTotals } from './PeriodTotals';
 import { PeriodWarnings } from './PeriodWarnings';
 import { WorkerPayRow } from './WorkerPayRow';
 import { WorkerPaySheet } from './WorkerPaySheet';
+
+function sortBlockedFirst(workers: PayPeriodWorker[]): PayPeriodWorker[] {
+  return [
+    ...workers.filter((worker) => countBlockers(worker.blockerCounts) > 0),
+    ...workers.filter((worker) => countBlockers(worker.blockerCounts) === 0),
+  ];
+}
 
 interface PayPeriodViewProps {
   tabs: ReactNode;
@@ -23,7 +32,9 @@ export function PayPeriodView({ tabs, period, onPeriodChange }: PayPeriodViewPro
   const [selectedWorkerId, setSelectedWorkerId] = useState<string | null>(null);
   const [isExportOpen, setIsExportOpen] = useState(false);
   const items = useMemo(
-    () => summary?.workers.map((worker) => ({ id: worker.workerId, worker })),
+    () =>
+      summary &&
+      sortBlockedFirst(summary.workers).map((worker) => ({ id: worker.workerId, worker })),
     [summary],
   );
   const selectedWorker = summary?.workers.find(({ workerId }) => workerId === selectedWorkerId);

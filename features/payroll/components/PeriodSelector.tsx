@@ -1,8 +1,8 @@
 import { validatePayPeriod, type ExportRange } from '@domain/export-range';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { ExportRangeFields } from '@/components/forms';
-import { AppText, Button, Icon, IconButton, Panel, Row, Sheet, Touchable } from '@/components/ui';
+import { ExportRangeFields, FormSheet } from '@/components/forms';
+import { AppText, Icon, IconButton, Panel, Row, Touchable } from '@/components/ui';
 import { formatDateRange } from '@/lib/format/dates';
 import { useAppForm } from '@/lib/hooks/use-app-form';
 import { useToday } from '@/lib/hooks/use-now';
@@ -28,10 +28,15 @@ function PeriodSheet({
     },
   });
   return (
-    <Sheet title="Pay period" subtitle="A shift counts on the day it starts." onClose={onClose}>
+    <FormSheet
+      form={form}
+      submitLabel="Show these dates"
+      title="Pay period"
+      subtitle="A shift counts on the day it starts."
+      onClose={onClose}
+    >
       <ExportRangeFields form={form} presets={listPeriodPresets(today)} />
-      <Button label="Show these dates" onPress={form.submit} />
-    </Sheet>
+    </FormSheet>
   );
 }
 

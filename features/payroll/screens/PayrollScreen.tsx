@@ -1,8 +1,8 @@
 import type { ExportRange } from '@domain/export-range';
 import { useState, type ReactElement } from 'react';
 import type { PayrollExport } from '@/api/generated';
-import { ListScreen } from '@/components/layout';
-import { ListRow, RowGroup, Segments, type Option } from '@/components/ui';
+import { ListScreen, Screen } from '@/components/layout';
+import { ListRow, RowGroup, Segments, Skeleton, type Option } from '@/components/ui';
 import { formatDateRange, formatDayAndTime } from '@/lib/format/dates';
 import { useTimeZone } from '@/lib/hooks/use-app';
 import { useToday } from '@/lib/hooks/use-now';
@@ -31,6 +31,14 @@ export function PayrollScreen(): ReactElement {
     setTab('period');
   }
 
+  // The default period follows the last export, so an earlier render could show the wrong dates.
+  if (!exportsQuery.items && !exportsQuery.failure) {
+    return (
+      <Screen title="Payroll" toolbar={tabs}>
+        <Skeleton heights={[50, 124, 132, 78]} />
+      </Screen>
+    );
+  }
   if (tab === 'period') {
     const period = chosenPeriod ?? getDefaultPeriod(today, exportsQuery.items?.[0]);
     return <PayPeriodView tabs={tabs} period={period} onPeriodChange={setChosenPeriod} />;

@@ -14,7 +14,7 @@ import {
   type Option,
 } from '@/components/ui';
 import { IMPORT_KINDS, type ImportKind } from '../import-kinds';
-import { groupPreviewRows, type PreviewTab } from '../preview-rows';
+import { getInitialTab, groupPreviewRows, type PreviewTab } from '../preview-rows';
 import type { ImportState } from '../use-import';
 
 function ProblemsBanner({
@@ -47,14 +47,15 @@ export function ImportPreview({ kind, state, result }: ImportPreviewProps): Reac
   const rowsByTab = useMemo(() => groupPreviewRows(result), [result]);
   const hasProblems = result.problemCount > 0;
   const canImport = !hasProblems && result.newRows.length > 0;
-  const [tab, setTab] = useState<PreviewTab>(hasProblems ? 'problems' : 'new');
+  const [tab, setTab] = useState<PreviewTab>(getInitialTab(result));
   const [sendInvitations, setSendInvitations] = useState(false);
 
   const tabs: Option<PreviewTab>[] = [
-    { value: 'new', label: `To add ${rowsByTab.new.length}` },
-    { value: 'skipped', label: `Already there ${rowsByTab.skipped.length}` },
+    { value: 'new', label: 'To add', count: rowsByTab.new.length },
+    { value: 'skipped', label: 'Already there', count: rowsByTab.skipped.length },
   ];
-  if (hasProblems) tabs.unshift({ value: 'problems', label: `Problems ${result.problemCount}` });
+  if (hasProblems)
+    tabs.unshift({ value: 'problems', label: 'Problems', count: result.problemCount });
 
   function saveImport(): Promise<void> {
     return state.upload({ dryRun: false, sendInvitations });
@@ -77,7 +78,7 @@ export function ImportPreview({ kind, state, result }: ImportPreviewProps): Reac
             <ListRow
               icon="document-text-outline"
               title={state.fileName ?? ''}
-              subtitle="Nothing is saved yet"
+              subtitle={canImport ? 'Nothing is saved yet' : undefined}
               trailing={
                 canImport && (
                   <Button
@@ -99,6 +100,14 @@ export function ImportPreview({ kind, state, result }: ImportPreviewProps): Reac
             )}
           </RowGroup>
           {hasProblems && <ProblemsBanner result={result} />}
+          {!hasProblems && !canImport && (
+            <Banner
+              tone="success"
+              icon="checkmark-circle-outline"
+              title="Nothing to import"
+              message="Everyone in this file is already in Alongside. Their details haven't been changed."
+            />
+          )}
           {result.ignoredColumns.length > 0 && (
             <AppText variant="caption" tone="secondary">
               Columns that won&apos;t be imported: {result.ignoredColumns.join(', ')}

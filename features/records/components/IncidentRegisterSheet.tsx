@@ -1,8 +1,7 @@
 import type { ExportRange } from '@domain/export-range';
 import { validateLocalDateRange } from '@domain/local-date-range';
 import type { ReactElement } from 'react';
-import { ExportRangeFields, FormFailureBanner } from '@/components/forms';
-import { Button, Sheet } from '@/components/ui';
+import { ExportRangeFields, FormSheet } from '@/components/forms';
 import { useAppForm } from '@/lib/hooks/use-app-form';
 import { useToday } from '@/lib/hooks/use-now';
 import { useShareDownload } from '@/lib/hooks/use-share-download';
@@ -20,19 +19,15 @@ export function IncidentRegisterSheet({ onClose }: { onClose(): void }): ReactEl
     },
   });
   return (
-    <Sheet
+    <FormSheet
+      form={form}
+      submitLabel="Export register"
+      submitIcon="share-outline"
       title="Incident register"
       subtitle="Each incident with its review and any NDIS Commission notification, as a CSV file."
       onClose={onClose}
     >
       <ExportRangeFields form={form} presets={listAuditPresets(today)} />
-      <FormFailureBanner form={form} />
-      <Button
-        icon="share-outline"
-        label="Export register"
-        isBusy={form.isSubmitting}
-        onPress={form.submit}
-      />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,10 +1,13 @@
 import type { ExportRange } from '@domain/export-range';
 import { validateLocalDateRange } from '@domain/local-date-range';
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { ExportRangeFields, FormScreen } from '@/components/forms';
 import { PlaceholderScreen } from '@/components/layout';
-import { AppText, Avatar, Banner, CheckRow, ListRow, RowGroup, Section } from '@/components/ui';
+import { ClientAvatar } from '@/components/records/ClientAvatar';
+import { AppText, Banner, ListRow, RadioRow, RowGroup, Section } from '@/components/ui';
+import { ROUTES } from '@/constants/routes';
+import { formatNdisNumber } from '@/lib/format/names';
 import { useAppForm } from '@/lib/hooks/use-app-form';
 import { useCachedQuery } from '@/lib/hooks/use-cached-query';
 import { useToday } from '@/lib/hooks/use-now';
@@ -45,11 +48,11 @@ export function ClientRecordScreen(): ReactElement {
     >
       <RowGroup>
         <ListRow
-          leading={<Avatar name={client.preferredName} />}
+          leading={<ClientAvatar client={client} />}
           title={client.preferredName}
-          subtitle={[client.legalName, client.ndisNumber && `NDIS ${client.ndisNumber}`]
+          subtitle={[client.legalName, client.ndisNumber && formatNdisNumber(client.ndisNumber)]
             .filter(Boolean)
-            .join(' · ')}
+            .join('\n')}
         />
       </RowGroup>
       {missingFields.length > 0 && (
@@ -57,7 +60,8 @@ export function ClientRecordScreen(): ReactElement {
           tone="info"
           icon="information-circle-outline"
           title={`No ${missingFields.join(' or ')} yet`}
-          message="An auditor will expect both. You can edit them in the client's profile."
+          message="An auditor will expect both."
+          action={{ label: 'Edit', onPress: () => router.push(ROUTES.editClient(id)) }}
         />
       )}
       <Section title="Dates">
@@ -65,17 +69,17 @@ export function ClientRecordScreen(): ReactElement {
       </Section>
       <Section title="What to export">
         <RowGroup>
-          <CheckRow
+          <RadioRow
             label="Full record"
             description="A PDF with reports, notes and incidents"
-            value={exportKind === 'record'}
-            onChange={() => setExportKind('record')}
+            isSelected={exportKind === 'record'}
+            onSelect={() => setExportKind('record')}
           />
-          <CheckRow
+          <RadioRow
             label="Supports delivered"
             description="A CSV with each shift and its hours"
-            value={exportKind === 'supports'}
-            onChange={() => setExportKind('supports')}
+            isSelected={exportKind === 'supports'}
+            onSelect={() => setExportKind('supports')}
           />
         </RowGroup>
         <AppText variant="caption" tone="muted">

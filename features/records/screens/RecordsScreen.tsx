@@ -63,6 +63,7 @@ export function RecordsScreen(): ReactElement {
       {openSheet === 'client' && (
         <PersonPickerSheet
           kind="client"
+          includesInactive
           onSelect={(client) => client && router.push(ROUTES.clientRecord(client.id))}
           onClose={() => setOpenSheet(null)}
         />

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useUpdateCurrentUserMutation } from '@/api/generated';
-import { Banner, Column, RowGroup, Section, Segments, SwitchRow } from '@/components/ui';
+import { Banner, Column, ListRow, RowGroup, Section, Segments, SwitchRow } from '@/components/ui';
 import { formatMinutes } from '@/lib/format/dates';
 import { useAction } from '@/lib/hooks/use-action';
 import {
@@ -84,7 +84,7 @@ function ReminderSettings(): ReactElement {
   );
 }
 
-export function NotificationSettings(): ReactElement {
+function RosterEmailSetting(): ReactElement {
   const user = useCurrentUser();
   const [updateCurrentUser, { isLoading, originalArgs }] = useUpdateCurrentUserMutation();
   const saveEmailSetting = useAction((emailRosterChanges: boolean) =>
@@ -93,16 +93,37 @@ export function NotificationSettings(): ReactElement {
   // The switch moves at once, and moves back if the save fails.
   const isEmailOn = (isLoading && originalArgs ? originalArgs.body : user).emailRosterChanges;
   return (
+    <RowGroup>
+      <SwitchRow
+        label="Email me roster changes"
+        description="Emails never include client details"
+        value={isEmailOn}
+        onChange={saveEmailSetting.run}
+      />
+    </RowGroup>
+  );
+}
+
+export function NotificationSettings(): ReactElement {
+  const { role } = useCurrentUser();
+  return (
     <Section title="Notifications" variant="overline">
-      {user.role === 'worker' && <ReminderSettings />}
-      <RowGroup>
-        <SwitchRow
-          label="Email me roster changes"
-          description="Emails never include client details"
-          value={isEmailOn}
-          onChange={saveEmailSetting.run}
-        />
-      </RowGroup>
+      {role === 'worker' ? (
+        <>
+          <ReminderSettings />
+          <RosterEmailSetting />
+        </>
+      ) : (
+        // A coordinator has no shifts, so neither reminders nor roster emails apply.
+        <RowGroup>
+          <ListRow
+            icon="mail-outline"
+            tone="info"
+            title="Serious incidents are emailed to you"
+            subtitle="This is always on. Emails never include client details."
+          />
+        </RowGroup>
+      )}
     </Section>
   );
 }

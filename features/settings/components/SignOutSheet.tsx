@@ -18,7 +18,7 @@ export function SignOutSheet({ onClose }: { onClose(): void }): ReactElement {
   return (
     <ConfirmSheet
       title="Sign out?"
-      message="Saved shifts and client details will be removed from this phone."
+      message="The roster and client details will be cleared from this phone until you sign in again."
       confirmLabel={unsentCount > 0 ? 'Sign out anyway' : 'Sign out'}
       isDestructive
       onConfirm={() => sessionManager.signOut()}

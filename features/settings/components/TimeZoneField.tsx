@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { FieldFrame, PickerBox, type FieldProps } from '@/components/forms';
-import { Banner, CheckRow, RowGroup, Sheet } from '@/components/ui';
+import { Banner, RadioRow, RowGroup, Sheet } from '@/components/ui';
 import { useTimeZone } from '@/lib/hooks/use-app';
 import { getTimeZoneOption, listTimeZoneOptions } from '../time-zones';
 
@@ -50,11 +50,11 @@ export function TimeZoneField<Values extends FieldValues>({
         <Sheet title={frameProps.label} onClose={() => setIsOpen(false)}>
           <RowGroup>
             {listTimeZoneOptions(savedTimeZone).map(({ timeZone, ...text }) => (
-              <CheckRow
+              <RadioRow
                 key={timeZone}
                 {...text}
-                value={timeZone === value}
-                onChange={() => selectTimeZone(timeZone)}
+                isSelected={timeZone === value}
+                onSelect={() => selectTimeZone(timeZone)}
               />
             ))}
           </RowGroup>

@@ -1,10 +1,10 @@
 import { validateOrganization, type OrganizationFields } from '@domain/organization';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useUpdateOrganizationMutation } from '@/api/generated';
 import { FormScreen, TextField } from '@/components/forms';
 import { goBack } from '@/components/layout';
 import { useCurrentUser } from '@/lib/hooks/use-app';
-import { useAppForm } from '@/lib/hooks/use-app-form';
+import { pickChangedValues, useAppForm } from '@/lib/hooks/use-app-form';
 import { useToast } from '@/lib/hooks/use-toast';
 import { TimeZoneField } from '../components/TimeZoneField';
 
@@ -22,17 +22,23 @@ export function OrganizationScreen(): ReactElement {
   const { organization } = useCurrentUser();
   const [updateOrganization] = useUpdateOrganizationMutation();
   const showToast = useToast();
-  const form = useAppForm<OrganizationValues>({
+  const [initialValues] = useState<OrganizationValues>({
+    name: organization.name,
+    timeZone: organization.timeZone,
+    clockRadiusM: String(organization.clockRadiusM),
+    onCallPhone: organization.onCallPhone ?? '',
+  });
+  const form = useAppForm({
     draftKey: 'organization',
-    defaultValues: {
-      name: organization.name,
-      timeZone: organization.timeZone,
-      clockRadiusM: String(organization.clockRadiusM),
-      onCallPhone: organization.onCallPhone ?? '',
-    },
+    defaultValues: initialValues,
     validate: (values) => validateOrganization(parseValues(values)),
     async onSubmit(values) {
-      await updateOrganization({ organizationChanges: parseValues(values) }).unwrap();
+      // Omits unchanged fields, so that saving cannot undo another coordinator's edit to them.
+      const organizationChanges = pickChangedValues(
+        parseValues(values),
+        parseValues(initialValues),
+      );
+      await updateOrganization({ organizationChanges }).unwrap();
       showToast('Organisation saved');
       goBack();
     },

@@ -58,6 +58,15 @@ export function SettingsScreen(): ReactElement {
           subtitle={`${getTimeZoneOption(organization.timeZone).label} time`}
           onPress={role === 'coordinator' ? () => router.push(ROUTES.organization) : undefined}
         />
+        {role === 'coordinator' && !organization.onCallPhone && (
+          <ListRow
+            icon="call-outline"
+            tone="warning"
+            title="Add an on-call number"
+            subtitle="Workers are offered it after a serious incident"
+            onPress={() => router.push(ROUTES.organization)}
+          />
+        )}
       </RowGroup>
       <NotificationSettings />
       <Section title="Appearance" variant="overline">

@@ -55,7 +55,7 @@ export function AccountSection({ member }: { member: User }): ReactElement {
       confirmLabel: 'Deactivate',
       shiftFilter,
       describeEffect: (count) =>
-        `${describeFutureShifts(count, 'reopened')} ${firstName} is signed out straight away. Their records are kept, and you can reactivate them later.`,
+        `${describeFutureShifts(count, 'reopened')} ${firstName} will be signed out straight away. Their records are kept, and you can reactivate them later.`,
       async onConfirm() {
         await updateMember({ active: false });
         showToast(`${member.name} deactivated`);

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { QueryPlaceholder } from '@/components/layout';
+import { SectionPlaceholder } from '@/components/layout';
 import { AvailabilitySummary } from '@/components/records/AvailabilitySummary';
 import { Button, Section } from '@/components/ui';
 import { ROUTES } from '@/constants/routes';
@@ -22,7 +22,7 @@ export function AvailabilitySection({ workerId }: { workerId: string }): ReactEl
       {query.data ? (
         <AvailabilitySummary periods={query.data.periods} />
       ) : (
-        <QueryPlaceholder query={query} skeletonHeights={[72]} />
+        <SectionPlaceholder query={query} skeletonHeights={[72]} />
       )}
     </Section>
   );

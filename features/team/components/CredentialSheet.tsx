@@ -2,8 +2,8 @@ import { CREDENTIAL_LABELS, validateCredential, type CredentialType } from '@dom
 import { formatDateWithYear } from '@domain/time-format';
 import type { ReactElement } from 'react';
 import { useSaveCredentialMutation, type Credential } from '@/api/generated';
-import { DateField, FormFailureBanner, TextField } from '@/components/forms';
-import { Button, Sheet } from '@/components/ui';
+import { DateField, FormSheet, TextField } from '@/components/forms';
+import { Button } from '@/components/ui';
 import { useAppForm } from '@/lib/hooks/use-app-form';
 import { useToast } from '@/lib/hooks/use-toast';
 
@@ -37,7 +37,15 @@ export function CredentialSheet({
   });
 
   return (
-    <Sheet title={CREDENTIAL_LABELS[type]} onClose={onClose}>
+    <FormSheet
+      title={CREDENTIAL_LABELS[type]}
+      form={form}
+      submitLabel="Save credential"
+      secondaryAction={
+        credential && <Button variant="dangerText" label="Remove credential" onPress={onRemove} />
+      }
+      onClose={onClose}
+    >
       <TextField
         control={form.control}
         name="number"
@@ -52,10 +60,8 @@ export function CredentialSheet({
         label="Expiry date"
         hint="You'll both get an alert 60 days before, 14 days before and when it expires."
         formatValue={formatDateWithYear}
+        isYearFirst
       />
-      <FormFailureBanner form={form} />
-      <Button label="Save credential" isBusy={form.isSubmitting} onPress={form.submit} />
-      {credential && <Button variant="dangerText" label="Remove credential" onPress={onRemove} />}
-    </Sheet>
+    </FormSheet>
   );
 }

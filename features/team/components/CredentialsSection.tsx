@@ -2,7 +2,7 @@ import { CREDENTIAL_LABELS, CREDENTIAL_TYPES, type CredentialType } from '@domai
 import { useState, type ReactElement } from 'react';
 import { useRemoveCredentialMutation } from '@/api/generated';
 import { ConfirmSheet } from '@/components/forms';
-import { QueryPlaceholder } from '@/components/layout';
+import { SectionPlaceholder } from '@/components/layout';
 import { CredentialList } from '@/components/records/CredentialList';
 import { Button, ListRow, RowGroup, Section, Sheet } from '@/components/ui';
 import { useCachedQuery } from '@/lib/hooks/use-cached-query';
@@ -21,7 +21,7 @@ export function CredentialsSection({ workerId }: { workerId: string }): ReactEle
   if (!credentials) {
     return (
       <Section title="Credentials">
-        <QueryPlaceholder query={query} skeletonHeights={[150]} />
+        <SectionPlaceholder query={query} skeletonHeights={[150]} />
       </Section>
     );
   }

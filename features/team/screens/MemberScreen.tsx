@@ -57,6 +57,12 @@ function ReactivateButton({ member }: { member: User }): ReactElement {
   );
 }
 
+function PrimaryAction({ member }: { member: User }): ReactElement {
+  if (!member.active) return <ReactivateButton member={member} />;
+  const href = `${ROUTES.newShift}?workerId=${member.id}`;
+  return <Button icon="add" label="New shift" onPress={() => router.push(href)} />;
+}
+
 export function MemberScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useCachedQuery('getUser', { id });
@@ -75,7 +81,7 @@ export function MemberScreen(): ReactElement {
           onPress={() => router.push(ROUTES.editTeamMember(id))}
         />
       }
-      footer={!member.active && <ReactivateButton member={member} />}
+      footer={(!member.active || member.role === 'worker') && <PrimaryAction member={member} />}
     >
       <ProfileHeading
         avatar={<Avatar name={member.name} size="profile" />}

@@ -3,7 +3,14 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import type { ListUsersApiArg } from '@/api/generated';
 import { ListScreen } from '@/components/layout';
-import { AppText, Button, SearchBox, Segments, type EmptyStateProps } from '@/components/ui';
+import {
+  AppText,
+  Button,
+  EmptyState,
+  SearchBox,
+  Segments,
+  type EmptyStateProps,
+} from '@/components/ui';
 import { ROUTES } from '@/constants/routes';
 import { usePagedQuery } from '@/lib/hooks/use-paged-query';
 import { useSearchText } from '@/lib/hooks/use-search-text';
@@ -25,8 +32,9 @@ const FILTER_ARGS: Record<TeamFilter, ListUsersApiArg> = {
 const EMPTY_STATES: Record<TeamFilter | 'noMatches', EmptyStateProps> = {
   active: {
     icon: 'id-card-outline',
-    title: 'No team members yet',
-    message: "Add your support workers and we'll email each an invitation.",
+    title: 'No workers yet',
+    message: 'Add your support workers one at a time, or from a spreadsheet.',
+    action: { label: 'Import workers', onPress: () => router.push(ROUTES.importFile('users')) },
   },
   expiring: {
     icon: 'shield-checkmark-outline',
@@ -49,6 +57,12 @@ export function TeamScreen(): ReactElement {
   const { text, setText, search } = useSearchText();
   const [filter, setFilter] = useState<TeamFilter>('active');
   const query = usePagedQuery('listUsers', { ...FILTER_ARGS[filter], search });
+  // The signed-in coordinator is always listed, so the list's own empty state never applies here.
+  const hasNoWorkers =
+    filter === 'active' &&
+    !search &&
+    !query.hasMore &&
+    query.items?.every((member) => member.role === 'coordinator');
   return (
     <ListScreen
       title="Team"
@@ -67,6 +81,11 @@ export function TeamScreen(): ReactElement {
       renderItem={(member) => <MemberCard member={member} />}
       skeletonHeights={[70, 70, 70, 70, 70]}
       empty={EMPTY_STATES[search ? 'noMatches' : filter]}
+      listProps={
+        hasNoWorkers
+          ? { ListFooterComponent: <EmptyState isCompact {...EMPTY_STATES.active} /> }
+          : undefined
+      }
       footer={
         <Button
           icon="add"
