@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Banner } from '@/components/ui';
+import { describeRefusal } from '@/lib/format/failure';
 import type { QueueItem } from '@/lib/sync/queue-types';
 
 /** Why the server refused a queue item, above the form that corrects it. */
@@ -9,7 +10,7 @@ export function FailedItemBanner({ item }: { item: QueueItem }): ReactElement {
       tone="danger"
       icon="alert-circle-outline"
       title="This couldn't send"
-      message={item.failureMessage ?? undefined}
+      message={item.failureMessage ? describeRefusal(item.failureMessage) : undefined}
     />
   );
 }

@@ -45,7 +45,7 @@ export function QueryBanner({
       tone="warning"
       icon="cloud-offline-outline"
       title="You're offline"
-      message={[waiting, age].filter(Boolean).join(' · ')}
+      message={[waiting, age].filter(Boolean).join('\n')}
       action={retry}
     />
   );

@@ -1,13 +1,16 @@
 import type { Role } from '@domain/enums';
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
-import { api, type Alert } from '@/api/generated';
-import { Badge, ListRow, type IconName } from '@/components/ui';
+import { StyleSheet, View } from 'react-native';
+import type { Alert } from '@/api/generated';
+import { AppText, Column, Icon, IconTile, Row, Touchable, type IconName } from '@/components/ui';
 import { ROUTES } from '@/constants/routes';
-import { formatAge } from '@/lib/format/dates';
-import { useAppDispatch, useCurrentUser } from '@/lib/hooks/use-app';
+import { formatAge, preventTimeWrapping } from '@/lib/format/dates';
+import { useAppRuntime, useAppSelector, useCurrentUser } from '@/lib/hooks/use-app';
 import { useNow } from '@/lib/hooks/use-now';
-import type { Tone } from '@/theme';
+import { alertOpened } from '@/lib/store/alert-reads-slice';
+import { sendAlertReads } from '@/lib/sync/send-alert-reads';
+import { radius, spacing, useColors, type Tone } from '@/theme';
 
 const ALERT_ICONS: Record<Alert['kind'], { icon: IconName; tone: Tone }> = {
   shift_assigned: { icon: 'calendar-outline', tone: 'info' },
@@ -53,31 +56,78 @@ function getAlertHref({ kind, linkType, linkId }: Alert, role: Role): string | n
   }
 }
 
-/** Marks the alert read and opens its item. `showsUnreadBadge` is for a list that mixes both states. */
+/** Marks the alert read and opens its item. `showsUnreadDot` is for a list that mixes both states. */
 export const AlertRow = memo(function AlertRow({
   alert,
-  showsUnreadBadge,
+  showsUnreadDot,
 }: {
   alert: Alert;
-  showsUnreadBadge?: boolean;
+  showsUnreadDot?: boolean;
 }): ReactElement {
-  const dispatch = useAppDispatch();
+  const { store } = useAppRuntime();
+  const colors = useColors();
   const href = getAlertHref(alert, useCurrentUser().role);
-  const isUnread = alert.readAt === null;
+  const age = formatAge(alert.createdAt, useNow());
+  const isUnread = useAppSelector((state) => !alert.readAt && !state.alertReads[alert.id]);
+  const hasDot = showsUnreadDot && isUnread;
+  const { icon, tone } = ALERT_ICONS[alert.kind];
 
   function openAlert(): void {
-    if (isUnread)
-      void dispatch(api.endpoints.markAlertRead.initiate({ id: alert.id }, { track: false }));
+    if (isUnread) {
+      store.dispatch(alertOpened(alert.id));
+      sendAlertReads(store);
+    }
     if (href) router.navigate(href);
   }
 
-  return (
-    <ListRow
-      {...ALERT_ICONS[alert.kind]}
-      title={alert.title}
-      subtitle={[alert.body, formatAge(alert.createdAt, useNow())].filter(Boolean).join(' · ')}
-      trailing={showsUnreadBadge && isUnread && <Badge tone="accent" label="New" />}
-      onPress={href || isUnread ? openAlert : undefined}
-    />
+  const content = (
+    <Row gap="md" style={styles.row}>
+      <View style={styles.tile}>
+        <IconTile name={icon} tone={tone} />
+        {hasDot && (
+          <View
+            style={[styles.dot, { backgroundColor: colors.countFill, borderColor: colors.surface }]}
+          />
+        )}
+      </View>
+      <Column gap="none" fill>
+        <AppText variant={isUnread ? 'bodyStrong' : 'body'}>
+          {preventTimeWrapping(alert.title)}
+        </AppText>
+        {alert.body ? (
+          <AppText variant="caption" tone="secondary">
+            {preventTimeWrapping(alert.body).replaceAll(' · ', '\n')}
+          </AppText>
+        ) : null}
+        <AppText variant="caption" tone="muted" style={styles.age}>
+          {age}
+        </AppText>
+      </Column>
+      {href && <Icon name="chevron-forward" size={18} tone="muted" />}
+    </Row>
   );
+  if (!href && !isUnread) return content;
+  return (
+    <Touchable
+      label={[alert.title, alert.body, age, hasDot && 'unread'].filter(Boolean).join(', ')}
+      onPress={openAlert}
+    >
+      {content}
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { paddingLeft: spacing.lg, padding: spacing.md },
+  tile: { alignSelf: 'flex-start' },
+  dot: {
+    position: 'absolute',
+    top: -4,
+    right: -4,
+    width: 14,
+    height: 14,
+    borderWidth: 2,
+    borderRadius: radius.pill,
+  },
+  age: { marginTop: 2 },
 });

@@ -2,12 +2,13 @@ import { calculateDurationMinutes } from '@domain/period';
 import { MOOD_LABELS } from '@domain/report';
 import { formatTimeRange } from '@domain/time-format';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { WakeUp } from '@/api/generated';
-import { CheckRow, DetailRow, RowGroup, type IconName } from '@/components/ui';
+import { AppText, CheckRow, DetailRow, Icon, Row, RowGroup, type IconName } from '@/components/ui';
 import { formatMinutes } from '@/lib/format/dates';
 import { useTimeZone } from '@/lib/hooks/use-app';
 import type { ReportContent } from '@/lib/sync/overlay';
+import { spacing } from '@/theme';
 
 interface ReportCardProps {
   report: ReportContent;
@@ -70,6 +71,12 @@ export function ReportCard({ report, tasks = [] }: ReportCardProps): ReactElemen
       ))}
       {listedTasks.length > 0 && (
         <View>
+          <Row style={styles.tasksLabel}>
+            <Icon name="list-outline" size={18} tone="accent" />
+            <AppText variant="label" tone="accent">
+              Tasks
+            </AppText>
+          </Row>
           {listedTasks.map((task) => (
             <CheckRow key={task} label={task} value={report.tasksDone.includes(task)} />
           ))}
@@ -78,3 +85,7 @@ export function ReportCard({ report, tasks = [] }: ReportCardProps): ReactElemen
     </RowGroup>
   );
 }
+
+const styles = StyleSheet.create({
+  tasksLabel: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+});

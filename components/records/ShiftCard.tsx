@@ -14,7 +14,7 @@ import {
   Touchable,
   type BadgeProps,
 } from '@/components/ui';
-import { formatShiftLength } from '@/lib/format/dates';
+import { formatShiftLength, preventTimeWrapping } from '@/lib/format/dates';
 import { getShiftBadge, getShiftTitle } from '@/lib/format/shifts';
 import { useTimeZone } from '@/lib/hooks/use-app';
 import { useNow } from '@/lib/hooks/use-now';
@@ -91,8 +91,8 @@ export const ShiftCard = memo(function ShiftCard({
         <AppText variant="bodyStrong" numberOfLines={2}>
           {title}
         </AppText>
-        <AppText variant="caption" tone="muted">
-          {subtitle}
+        <AppText variant="caption" tone="muted" numberOfLines={2}>
+          {preventTimeWrapping(subtitle)}
         </AppText>
         {!isBadgeInline && (
           <View style={styles.stackedBadge}>

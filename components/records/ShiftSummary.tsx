@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import type { ShiftDetail } from '@/api/generated';
 import { AppText, Column, Icon, Row, Touchable } from '@/components/ui';
 import { ROUTES } from '@/constants/routes';
-import { formatDayAndTimeRange } from '@/lib/format/dates';
+import { formatDayAndTimeRange, preventTimeWrapping } from '@/lib/format/dates';
 import { getShiftTitle } from '@/lib/format/shifts';
 import { useTimeZone } from '@/lib/hooks/use-app';
 import { useToday } from '@/lib/hooks/use-now';
@@ -17,9 +17,11 @@ export function ShiftSummary({ shift }: { shift: ShiftDetail }): ReactElement {
     <Row gap="md">
       <ClientAvatar client={shift.client} size="large" />
       <Column gap="none" fill>
-        <AppText variant="title">{title}</AppText>
+        <AppText variant="title" numberOfLines={2}>
+          {title}
+        </AppText>
         <AppText variant="caption" tone="secondary">
-          {times}
+          {preventTimeWrapping(times)}
         </AppText>
       </Column>
       {shift.canOpenClient && <Icon name="chevron-forward" size={18} tone="muted" />}

@@ -1,9 +1,7 @@
-import { formatCount } from '@domain/text';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Banner } from '@/components/ui';
-import { ROUTES } from '@/constants/routes';
 import { useAppSelector } from '@/lib/hooks/use-app';
+import { RefusedItemBanners } from './RefusedItemBanners';
 
 /** What the user must know about the sync queue: refused items, and storage that could not be read. */
 export function SyncProblemBanners({
@@ -11,21 +9,10 @@ export function SyncProblemBanners({
 }: {
   hidesFailedItems?: boolean;
 }): ReactElement {
-  const failedCount = useAppSelector(
-    (state) => state.sync.items.filter((item) => item.status === 'failed').length,
-  );
   const storageStatus = useAppSelector((state) => state.sync.storageStatus);
   return (
     <>
-      {failedCount > 0 && !hidesFailedItems && (
-        <Banner
-          tone="danger"
-          icon="alert-circle-outline"
-          title={`${formatCount(failedCount, 'item')} couldn't send`}
-          message="Nothing is lost. It's still on this phone."
-          action={{ label: 'Review', onPress: () => router.push(ROUTES.sync) }}
-        />
-      )}
+      {!hidesFailedItems && <RefusedItemBanners />}
       {storageStatus === 'corrupt' && (
         <Banner
           tone="danger"

@@ -8,6 +8,10 @@ export function isSentBack(timesheet: TimesheetState | null): boolean {
   return timesheet?.status === 'draft' && Boolean(timesheet.reviewerComment);
 }
 
+export function isTimesheetSubmitted(timesheet: TimesheetState | null): boolean {
+  return timesheet !== null && timesheet.status !== 'draft';
+}
+
 /** `timesheet` is null until the worker first saves it. */
 export function getTimesheetBadge(timesheet: TimesheetState | null): BadgeProps {
   if (timesheet?.status === 'approved') return { label: 'Approved', tone: 'success' };

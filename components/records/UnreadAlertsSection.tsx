@@ -3,9 +3,12 @@ import type { ReactElement } from 'react';
 import type { Alert } from '@/api/generated';
 import { Button, ListRow, RowGroup, Section } from '@/components/ui';
 import { ROUTES } from '@/constants/routes';
+import { useAppSelector } from '@/lib/hooks/use-app';
 import { AlertRow } from './AlertRow';
 
 export function UnreadAlertsSection({ alerts }: { alerts: Alert[] }): ReactElement {
+  const alertReads = useAppSelector((state) => state.alertReads);
+  const unreadAlerts = alerts.filter(({ id }) => !alertReads[id]);
   return (
     <Section
       title="Alerts"
@@ -14,10 +17,10 @@ export function UnreadAlertsSection({ alerts }: { alerts: Alert[] }): ReactEleme
       }
     >
       <RowGroup>
-        {alerts.map((alert) => (
+        {unreadAlerts.map((alert) => (
           <AlertRow key={alert.id} alert={alert} />
         ))}
-        {alerts.length === 0 && (
+        {unreadAlerts.length === 0 && (
           <ListRow
             icon="checkmark-done-outline"
             tone="success"

@@ -27,9 +27,9 @@ export function Touchable({
       aria-label={label}
       style={({ pressed }) => [
         styles.target,
-        style,
         pressed && styles.pressed,
         pressableProps.disabled && styles.disabled,
+        style,
       ]}
       {...pressableProps}
     />

@@ -2,6 +2,7 @@ import type { Instant } from '@domain/instant';
 import { getOfflineSnapshotRange } from '@domain/offline-snapshot';
 import type { Shift } from '@/api/generated';
 import type { ReadCacheState } from '@/lib/store/read-cache-slice';
+import { listSnapshotShifts } from '@/lib/store/snapshot-shifts';
 
 interface Range {
   from: Instant;
@@ -25,9 +26,7 @@ export function readStoredSnapshot(
 ): StoredSnapshot | undefined {
   if (!snapshotFetchedAtMs) return undefined;
   return {
-    shifts: Object.entries(entries)
-      .filter(([key, entry]) => entry.isPrefetched && key.startsWith('getShift('))
-      .map(([, entry]) => entry.data as Shift),
+    shifts: listSnapshotShifts(entries),
     range: getOfflineSnapshotRange(new Date(snapshotFetchedAtMs).toISOString(), timeZone),
     fetchedAtMs: snapshotFetchedAtMs,
   };

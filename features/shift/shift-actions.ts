@@ -1,6 +1,7 @@
 import { getClockInWindowState } from '@domain/clock';
 import type { Instant } from '@domain/instant';
 import type { Shift, ShiftDetail } from '@/api/generated';
+import { isTimesheetSubmitted } from '@/components/records/TimesheetBadge';
 
 /** Whether the worker's own shift takes notes and incidents: from the opening of clock-in onwards. */
 export function canAddRecords(shift: Shift, now: Instant): boolean {
@@ -16,5 +17,5 @@ export function canReleaseShift(shift: Shift, now: Instant): boolean {
 export function getDueRecord(shift: ShiftDetail): 'report' | 'timesheet' | null {
   if (!shift.clockOutAt) return null;
   if (shift.report?.status !== 'submitted') return 'report';
-  return !shift.timesheet || shift.timesheet.status === 'draft' ? 'timesheet' : null;
+  return isTimesheetSubmitted(shift.timesheet) ? null : 'timesheet';
 }

@@ -30,11 +30,12 @@ export function getItemHeading(item: QueueItem): { title: string; icon: IconName
   }
 }
 
-/** The server's message. Its wording of every 403 tells a user nothing, so that one is explained. */
-export function describeRefusal(message: string): string {
-  return message === 'not permitted'
-    ? "Not permitted: you don't have access to this any more. Tell your coordinator before you discard it."
-    : message;
+export function describeDiscard(item: QueueItem): string {
+  const effect =
+    "It will be deleted from this phone, and your coordinator will never see it. This can't be undone.";
+  return item.type === 'clock'
+    ? `${effect} To be paid for this shift, ask them to record the time.`
+    : effect;
 }
 
 /** Everything that the user entered, read from the item alone, so it needs no access to the shift. */

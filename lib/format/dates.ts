@@ -81,3 +81,8 @@ export function formatAge(instant: Instant, now: Instant): string {
   const hours = Math.floor(minutes / 60);
   return hours < 48 ? `${hours} h ago` : `${Math.floor(hours / 24)} days ago`;
 }
+
+/** Puts a no-break space in each "3:00 pm" and "4 h" of `text`, so that no line ends inside one. */
+export function preventTimeWrapping(text: string): string {
+  return text.replace(/(\d) (am|pm|h|min)\b/g, '$1\u00A0$2');
+}

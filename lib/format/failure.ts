@@ -4,3 +4,10 @@ import type { RequestFailure } from '@/api/http/request-failure';
 export function describeFailure(failure: Pick<RequestFailure, 'status' | 'message'>): string {
   return failure.status === 403 ? "You don't have access to this any more." : failure.message;
 }
+
+/** Why the server refused a queue item, with its "not permitted" explained. */
+export function describeRefusal(message: string): string {
+  return message === 'not permitted'
+    ? "Not permitted: you don't have access to this any more. Tell your coordinator before you discard it."
+    : message;
+}

@@ -4,7 +4,7 @@ import type { Tone } from '@/theme';
 const STATUS_BADGES: Record<LeaveApplication['status'], { label: string; tone: Tone }> = {
   pending: { label: 'Pending', tone: 'warning' },
   approved: { label: 'Approved', tone: 'success' },
-  rejected: { label: 'Rejected', tone: 'danger' },
+  rejected: { label: 'Not approved', tone: 'danger' },
   withdrawn: { label: 'Withdrawn', tone: 'neutral' },
 };
 

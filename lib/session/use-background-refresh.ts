@@ -5,6 +5,7 @@ import { api } from '@/api/generated';
 import { useAppRuntime, useCurrentUser } from '@/lib/hooks/use-app';
 import { dataOutdated } from '@/lib/store/connection-slice';
 import type { AppStore } from '@/lib/store/store';
+import { sendAlertReads } from '@/lib/sync/send-alert-reads';
 
 const ALERT_POLL_INTERVAL_MS = MINUTE_MS;
 const PREFETCH_INTERVAL_MS = 15 * MINUTE_MS;
@@ -26,6 +27,7 @@ export function useBackgroundRefresh(): void {
   useEffect(() => {
     function refreshEverything(): void {
       void sessionManager.getSyncQueue().flushSyncQueue();
+      sendAlertReads(store);
       store.dispatch(dataOutdated());
       prefetch(store);
     }

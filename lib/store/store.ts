@@ -7,6 +7,7 @@ import {
 } from '@reduxjs/toolkit';
 import { api } from '@/api/generated';
 import type { HttpClient } from '@/api/http/http-client';
+import { alertReadsSlice } from './alert-reads-slice';
 import { badgeCountsSlice } from './badge-counts-slice';
 import { connectionSlice } from './connection-slice';
 import { draftsSlice } from './drafts-slice';
@@ -18,6 +19,7 @@ import { toastSlice } from './toast-slice';
 
 const rootReducer = combineSlices(
   api,
+  alertReadsSlice,
   badgeCountsSlice,
   connectionSlice,
   draftsSlice,

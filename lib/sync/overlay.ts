@@ -19,7 +19,7 @@ export interface ShiftView extends ShiftDetail {
   reportItem: QueueItemOfType<'report'> | undefined;
 }
 
-function listItems<Type extends QueueItem['type']>(
+export function listItems<Type extends QueueItem['type']>(
   items: QueueItem[],
   type: Type,
   shiftId: string,
@@ -29,11 +29,11 @@ function listItems<Type extends QueueItem['type']>(
   );
 }
 
-function listSentAndQueuedItems({ sentItems, items }: StoredQueue): QueueItem[] {
+export function listSentAndQueuedItems({ sentItems, items }: StoredQueue): QueueItem[] {
   return [...sentItems.map(({ item }) => item), ...items];
 }
 
-function findClockItem(
+export function findClockItem(
   items: QueueItem[],
   shiftId: string,
   kind: 'in' | 'out',

@@ -8,6 +8,7 @@ import { useState, type ReactElement } from 'react';
 import type { Shift } from '@/api/generated';
 import type { ButtonProps } from '@/components/ui';
 import { ROUTES } from '@/constants/routes';
+import { preventTimeWrapping } from '@/lib/format/dates';
 import { useTimeZone } from '@/lib/hooks/use-app';
 import { useNow } from '@/lib/hooks/use-now';
 import { ClockSheet } from './ClockSheet';
@@ -44,7 +45,10 @@ export function useClockAction(): ClockAction {
     const windowState = getClockInWindowState(shift, now);
     if (shift.status !== 'assigned' || windowState === 'closed') return null;
     if (windowState === 'not_open')
-      return { label: describeOpeningTime(shift, now, timeZone), disabled: true };
+      return {
+        label: preventTimeWrapping(describeOpeningTime(shift, now, timeZone)),
+        disabled: true,
+      };
     return {
       label: 'Clock in',
       icon: 'log-in-outline',

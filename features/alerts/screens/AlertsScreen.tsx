@@ -6,7 +6,7 @@ import { AlertRow } from '@/components/records/AlertRow';
 import { Button, Panel, SectionHeader } from '@/components/ui';
 import { ROUTES } from '@/constants/routes';
 import { useAction } from '@/lib/hooks/use-action';
-import { useCurrentUser } from '@/lib/hooks/use-app';
+import { useAppSelector, useCurrentUser } from '@/lib/hooks/use-app';
 import { usePagedQuery } from '@/lib/hooks/use-paged-query';
 
 export function AlertsScreen(): ReactElement {
@@ -14,13 +14,14 @@ export function AlertsScreen(): ReactElement {
   const query = usePagedQuery('listAlerts', {});
   const [markAllAlertsRead] = useMarkAllAlertsReadMutation();
   const markAllRead = useAction(() => markAllAlertsRead().unwrap());
-  const unreadCount = query.firstPage?.unreadCount ?? 0;
+  const unreadCount = useAppSelector((state) => state.badgeCounts.unreadAlerts);
 
   return (
     <ListScreen
       title="Alerts"
       query={query}
       listHeader={
+        query.items &&
         unreadCount > 0 && (
           <SectionHeader
             title={`${unreadCount} unread`}
@@ -37,7 +38,7 @@ export function AlertsScreen(): ReactElement {
       }
       renderItem={(alert) => (
         <Panel isFlush>
-          <AlertRow alert={alert} showsUnreadBadge />
+          <AlertRow alert={alert} showsUnreadDot />
         </Panel>
       )}
       empty={{

@@ -14,9 +14,10 @@ import { useCurrentUser, useTimeZone } from '@/lib/hooks/use-app';
 import { useCachedQuery } from '@/lib/hooks/use-cached-query';
 import { useNow } from '@/lib/hooks/use-now';
 import { useOverlaidShifts } from '@/lib/hooks/use-shift';
+import { useSnapshotShifts } from '@/lib/hooks/use-snapshot-shifts';
 import { CountTiles } from '../components/CountTiles';
 import { MainShiftCard } from '../components/MainShiftCard';
-import { selectDashboardShifts } from '../select-dashboard-shifts';
+import { listUnfinishedShifts, selectDashboardShifts } from '../select-dashboard-shifts';
 
 function getGreeting(localTime: string): string {
   if (localTime < '12:00') return 'Good morning';
@@ -30,13 +31,16 @@ export function DashboardScreen(): ReactElement {
   const clockAction = useClockAction();
   const query = useCachedQuery('getDashboard', undefined);
   const dashboard = query.data;
+  const snapshotShifts = useSnapshotShifts();
   const shifts = useOverlaidShifts(
     useMemo(
-      () => dashboard && [...dashboard.clockedInShifts, ...dashboard.upcomingShifts],
-      [dashboard],
+      () => dashboard && listUnfinishedShifts(dashboard, snapshotShifts),
+      [dashboard, snapshotShifts],
     ),
   );
   const { mainShift, otherClockedInShifts, dueShift } = selectDashboardShifts(shifts ?? [], now);
+  // The response predates these clock-outs, so its `draftCount` leaves their timesheets out.
+  const newDraftCount = shifts?.filter((shift) => shift.clockOutAt).length ?? 0;
   const localNow = toLocalDateTime(now, timeZone);
 
   return (
@@ -85,7 +89,9 @@ export function DashboardScreen(): ReactElement {
               action={{ label: 'Open', onPress: () => router.push(ROUTES.shift(shift.id)) }}
             />
           ))}
-          <CountTiles dashboard={dashboard} />
+          <CountTiles
+            dashboard={{ ...dashboard, draftCount: dashboard.draftCount + newDraftCount }}
+          />
           <UnreadAlertsSection alerts={dashboard.unreadAlerts} />
         </>
       ) : (

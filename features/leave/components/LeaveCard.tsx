@@ -1,21 +1,23 @@
 import { LEAVE_TYPE_LABELS } from '@domain/leave';
 import { formatCount } from '@domain/text';
 import { memo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import type { LeaveApplication } from '@/api/generated';
+import { ReviewerCommentRow } from '@/components/records/ReviewerCommentRow';
 import {
   AppText,
   Badge,
   Button,
   Column,
-  Divider,
   IconTile,
-  Panel,
   Row,
+  RowGroup,
   type IconName,
 } from '@/components/ui';
 import { formatDateRange } from '@/lib/format/dates';
 import { getLeaveBadge } from '@/lib/format/leave';
 import { useToday } from '@/lib/hooks/use-now';
+import { spacing } from '@/theme';
 
 const TYPE_ICONS: Record<LeaveApplication['type'], IconName> = {
   annual: 'airplane-outline',
@@ -40,44 +42,37 @@ export const LeaveCard = memo(function LeaveCard({
   const isPending = leave.status === 'pending';
   const shiftCount = leave.affectedShifts.length;
   return (
-    <Panel>
-      <Row gap="md" align="flex-start">
-        <IconTile name={TYPE_ICONS[leave.type]} />
-        <Column gap="none" fill>
-          <Row wrap gap="xs" justify="space-between">
-            <AppText variant="bodyStrong">{dates}</AppText>
-            <Badge {...getLeaveBadge(leave)} />
-          </Row>
-          <AppText variant="caption" tone="muted">
-            {LEAVE_TYPE_LABELS[leave.type]} · {length}
-          </AppText>
-        </Column>
-      </Row>
-      {leave.reason ? <AppText tone="secondary">{leave.reason}</AppText> : null}
-      {leave.reviewerComment ? (
-        <>
-          <Divider />
-          <Column gap="none">
-            <AppText variant="captionStrong" tone="accent">
-              {leave.reviewerName}
+    <RowGroup>
+      <Column style={styles.summary}>
+        <Row gap="md" align="flex-start">
+          <IconTile name={TYPE_ICONS[leave.type]} />
+          <Column gap="none" fill>
+            <Row wrap gap="xs" justify="space-between">
+              <AppText variant="bodyStrong">{dates}</AppText>
+              <Badge {...getLeaveBadge(leave)} />
+            </Row>
+            <AppText variant="caption" tone="muted">
+              {LEAVE_TYPE_LABELS[leave.type]} · {length}
             </AppText>
-            <AppText tone="secondary">{leave.reviewerComment}</AppText>
           </Column>
-        </>
+        </Row>
+        {leave.reason ? <AppText tone="secondary">{leave.reason}</AppText> : null}
+        {isPending && shiftCount > 0 && (
+          <AppText variant="caption" tone="muted">
+            {"You're still rostered on"} {formatCount(shiftCount, 'shift')} until this is approved.
+          </AppText>
+        )}
+      </Column>
+      {leave.reviewerComment ? (
+        <ReviewerCommentRow reviewerName={leave.reviewerName} comment={leave.reviewerComment} />
       ) : null}
-      {isPending && shiftCount > 0 && (
-        <AppText variant="caption" tone="muted">
-          {"You're still rostered on"} {formatCount(shiftCount, 'shift')} until this is approved.
-        </AppText>
-      )}
       {isPending && (
-        <Button
-          variant="secondary"
-          size="small"
-          label="Withdraw"
-          onPress={() => onWithdraw(leave)}
-        />
+        <Button variant="dangerText" label="Withdraw" onPress={() => onWithdraw(leave)} />
       )}
-    </Panel>
+    </RowGroup>
   );
+});
+
+const styles = StyleSheet.create({
+  summary: { padding: spacing.lg },
 });

@@ -65,7 +65,13 @@ export function LeaveFields({ form }: { form: AppForm<LeaveFormValues> }): React
           />
         )}
       </Row>
-      <TextField control={control} name="reason" label="Reason" placeholder="Optional" multiline />
+      <TextField
+        control={control}
+        name="reason"
+        label="Reason (optional)"
+        placeholder="What the leave is for"
+        multiline
+      />
     </>
   );
 }

@@ -5,6 +5,7 @@ import { Screen } from '@/components/layout';
 import { ReportCard } from '@/components/records/ReportCard';
 import { ShiftSummary } from '@/components/records/ShiftSummary';
 import { SyncBadge } from '@/components/records/SyncBadge';
+import { isTimesheetSubmitted } from '@/components/records/TimesheetBadge';
 import { AppText, Badge, Banner, Button } from '@/components/ui';
 import { ROUTES } from '@/constants/routes';
 import type { QueryStatus } from '@/lib/hooks/use-cached-query';
@@ -18,7 +19,7 @@ interface SubmittedReportProps {
 }
 
 export function SubmittedReport({ shift, report, query }: SubmittedReportProps): ReactElement {
-  const isTimesheetDue = shift.clockOutAt && (shift.timesheet?.status ?? 'draft') === 'draft';
+  const isTimesheetDue = shift.clockOutAt && !isTimesheetSubmitted(shift.timesheet);
   return (
     <Screen
       title={REPORT_TITLE}
@@ -53,6 +54,12 @@ export function SubmittedReport({ shift, report, query }: SubmittedReportProps):
       <AppText variant="caption" tone="muted" isCentered>
         This report is locked. Add a note if there is more to say.
       </AppText>
+      <Button
+        variant="text"
+        icon="create-outline"
+        label="Add a note"
+        onPress={() => router.push(ROUTES.note(shift.id))}
+      />
     </Screen>
   );
 }

@@ -2,13 +2,13 @@ import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { ShiftRequest } from '@/api/generated';
+import { ReviewerCommentRow } from '@/components/records/ReviewerCommentRow';
 import type { ShiftRequestActions } from '@/components/records/shift-requests/use-shift-request-actions';
 import {
   AppText,
   Badge,
   Button,
   Column,
-  DetailRow,
   Row,
   RowGroup,
   Touchable,
@@ -49,7 +49,9 @@ export const RequestCard = memo(function RequestCard({
   const summary = (
     <Column gap="xs" style={styles.summary}>
       <Row wrap justify="space-between">
-        <AppText variant="bodyStrong">{title}</AppText>
+        <AppText variant="bodyStrong" numberOfLines={2}>
+          {title}
+        </AppText>
         <Badge {...badge} />
       </Row>
       <AppText variant="caption" tone="muted">
@@ -71,12 +73,7 @@ export const RequestCard = memo(function RequestCard({
         summary
       )}
       {request.reviewerComment ? (
-        <DetailRow
-          icon="chatbox-ellipses-outline"
-          label={`From ${request.reviewerName ?? 'your coordinator'}`}
-        >
-          {request.reviewerComment}
-        </DetailRow>
+        <ReviewerCommentRow reviewerName={request.reviewerName} comment={request.reviewerComment} />
       ) : null}
       {status === 'pending' && (
         <Button

@@ -14,7 +14,7 @@ export function ClockTimes({ shift }: { shift: ShiftView }): ReactElement | null
     <RowGroup>
       <ListRow
         icon="log-in-outline"
-        tone="success"
+        tone={shift.clockInSyncStatus === 'failed' ? 'danger' : 'success'}
         title="Clocked in"
         subtitle={formatDayAndTime(shift.clockInAt, timeZone, today)}
         trailing={<SyncBadge status={shift.clockInSyncStatus} />}
@@ -22,7 +22,7 @@ export function ClockTimes({ shift }: { shift: ShiftView }): ReactElement | null
       {shift.clockOutAt && (
         <ListRow
           icon="log-out-outline"
-          tone="info"
+          tone={shift.clockOutSyncStatus === 'failed' ? 'danger' : 'info'}
           title="Clocked out"
           subtitle={formatDayAndTime(shift.clockOutAt, timeZone, today)}
           trailing={<SyncBadge status={shift.clockOutSyncStatus} />}

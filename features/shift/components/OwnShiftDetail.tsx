@@ -6,6 +6,7 @@ import { AddressPanel } from '@/components/records/AddressPanel';
 import { useClockAction } from '@/components/records/clock/use-clock-action';
 import { HandoverSection } from '@/components/records/HandoverSection';
 import { MedicalAlertsPanel } from '@/components/records/MedicalAlertsPanel';
+import { RefusedItemBanners } from '@/components/records/RefusedItemBanners';
 import { ShiftSummary } from '@/components/records/ShiftSummary';
 import { Badge, Button, type ButtonProps } from '@/components/ui';
 import { ROUTES } from '@/constants/routes';
@@ -80,6 +81,7 @@ export function OwnShiftDetail({ shift, query, isReadOnly }: OwnShiftDetailProps
     >
       <ShiftSummary shift={shift} />
       <MedicalAlertsPanel text={shift.medicalAlerts} />
+      <RefusedItemBanners shiftId={shift.id} />
       <CancellationNotice shift={shift} />
       <MissingClockPanel shift={shift} />
       <FormerClientNotice shift={shift} />

@@ -2,11 +2,12 @@ import type { ReactElement } from 'react';
 import { PhotoStrip } from '@/components/records/PhotoStrip';
 import { SyncBadge } from '@/components/records/SyncBadge';
 import { AppText, Button, Column, Divider, IconTile, Panel, Row } from '@/components/ui';
+import { describeRefusal } from '@/lib/format/failure';
 import { useAction } from '@/lib/hooks/use-action';
 import { useSyncQueue, useTimeZone } from '@/lib/hooks/use-app';
 import { useToday } from '@/lib/hooks/use-now';
 import type { QueueItem } from '@/lib/sync/queue-types';
-import { describeRefusal, getItemHeading, listItemDetails } from '../describe-item';
+import { getItemHeading, listItemDetails } from '../describe-item';
 
 interface SyncItemCardProps {
   item: QueueItem;

@@ -14,7 +14,7 @@ import { isBlockedByFailure } from '@/lib/sync/queue-order';
 import type { QueueItem, QueueItemOfType } from '@/lib/sync/queue-types';
 import { ClockReasonSheet } from '../components/ClockReasonSheet';
 import { SyncItemCard } from '../components/SyncItemCard';
-import { getItemHeading } from '../describe-item';
+import { describeDiscard, getItemHeading } from '../describe-item';
 
 export function SyncScreen(): ReactElement {
   const { store } = useAppRuntime();
@@ -97,7 +97,7 @@ export function SyncScreen(): ReactElement {
         <ConfirmSheet
           title={`Discard this ${getItemHeading(discardedItem).title.toLowerCase()}?`}
           subtitle={discardedItem.subject}
-          message="It will be deleted from this phone, and your coordinator will never see it. This can't be undone."
+          message={describeDiscard(discardedItem)}
           confirmLabel="Discard for good"
           isDestructive
           onConfirm={() => syncQueue.discardItem(discardedItem.id)}

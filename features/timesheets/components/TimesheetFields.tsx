@@ -117,7 +117,7 @@ export function BreakField({ control }: Pick<TimesheetFieldProps, 'control'>): R
   }
 
   return (
-    <FieldFrame label="Break" error={fieldState.error?.message} focusRef={ref}>
+    <FieldFrame label="Break (minutes)" error={fieldState.error?.message} focusRef={ref}>
       <Segments
         kind="radio"
         label="Break in minutes"

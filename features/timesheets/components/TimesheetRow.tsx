@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
-import type { WorkedShift } from '@/api/generated';
+import { SYNC_BADGES } from '@/components/records/SyncBadge';
 import { getTimesheetBadge, isSentBack } from '@/components/records/TimesheetBadge';
 import { AppText, Badge, Column, PressablePanel, Row, type BadgeProps } from '@/components/ui';
 import { ROUTES } from '@/constants/routes';
@@ -8,16 +8,19 @@ import { formatDayAndTimeRange, formatHours } from '@/lib/format/dates';
 import { getShiftTitle } from '@/lib/format/shifts';
 import { useTimeZone } from '@/lib/hooks/use-app';
 import { useToday } from '@/lib/hooks/use-now';
+import type { WorkedShiftView } from '@/lib/sync/worked-shifts';
 
-function getBadge({ timesheet, isReportSubmitted }: WorkedShift): BadgeProps {
+function getBadge({ timesheet, isReportSubmitted, syncStatus }: WorkedShiftView): BadgeProps {
+  if (syncStatus === 'failed') return SYNC_BADGES.failed;
   if (!isReportSubmitted) return { label: 'Report due', tone: 'warning' };
+  if (syncStatus) return SYNC_BADGES.pending;
   return timesheet ? getTimesheetBadge(timesheet) : { label: 'Ready to submit', tone: 'accent' };
 }
 
 export const TimesheetRow = memo(function TimesheetRow({
   shift,
 }: {
-  shift: WorkedShift;
+  shift: WorkedShiftView;
 }): ReactElement {
   const { timesheet } = shift;
   const period = timesheet ?? {
@@ -35,9 +38,11 @@ export const TimesheetRow = memo(function TimesheetRow({
     >
       <Column gap="xs">
         <Row justify="space-between">
-          <AppText variant="bodyStrong" numberOfLines={2}>
-            {title}
-          </AppText>
+          <Column fill>
+            <AppText variant="bodyStrong" numberOfLines={2}>
+              {title}
+            </AppText>
+          </Column>
           <Column>
             <Badge {...badge} />
           </Column>

@@ -1,5 +1,6 @@
 import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { isTimesheetSubmitted } from '@/components/records/TimesheetBadge';
 import { AppText, Icon, Panel, Row } from '@/components/ui';
 import type { ShiftView } from '@/lib/sync/overlay';
 import { spacing, useColors } from '@/theme';
@@ -19,7 +20,7 @@ export function TimesheetSteps({ shift }: { shift: ShiftView }): ReactElement {
       label: 'Report',
       isDone: shift.report?.status === 'submitted' && shift.reportItem?.status !== 'failed',
     },
-    { label: 'Timesheet', isDone: shift.timesheet && shift.timesheet.status !== 'draft' },
+    { label: 'Timesheet', isDone: isTimesheetSubmitted(shift.timesheet) },
   ];
   const nextStep = steps.find(({ isDone }) => !isDone);
   return (

@@ -6,6 +6,7 @@ import { Segments, type EmptyStateProps, type Option } from '@/components/ui';
 import { useCachedQuery } from '@/lib/hooks/use-cached-query';
 import { useToday } from '@/lib/hooks/use-now';
 import { usePagedQuery } from '@/lib/hooks/use-paged-query';
+import { useWorkedShifts } from '@/lib/hooks/use-worked-shifts';
 import { FORTNIGHT_DAYS, FortnightCard } from '../components/FortnightCard';
 import { TimesheetRow } from '../components/TimesheetRow';
 
@@ -42,9 +43,11 @@ export function TimesheetsScreen(): ReactElement {
     'listOwnTimesheets',
     status === 'to_do' ? { status } : { status, ...fortnight },
   );
-  const toDoCount = query.firstPage?.toDoCount ?? summary.data?.toDoCount ?? 0;
+  const shifts = useWorkedShifts(query.items, { includesUnsent: status === 'to_do' });
+  const unsentCount = (shifts?.length ?? 0) - (query.items?.length ?? 0);
+  const toDoCount = (query.firstPage?.toDoCount ?? summary.data?.toDoCount ?? 0) + unsentCount;
   const options: Option<StatusFilter>[] = [
-    { value: 'to_do', label: toDoCount > 0 ? `To do ${toDoCount}` : 'To do' },
+    { value: 'to_do', label: toDoCount > 0 ? `To do · ${toDoCount}` : 'To do' },
     { value: 'submitted', label: 'Submitted' },
     { value: 'approved', label: 'Approved' },
   ];
@@ -52,7 +55,11 @@ export function TimesheetsScreen(): ReactElement {
   return (
     <ListScreen
       title="Timesheets"
-      query={{ ...query, refetch: () => Promise.all([query.refetch(), summary.refetch()]) }}
+      query={{
+        ...query,
+        items: shifts,
+        refetch: () => Promise.all([query.refetch(), summary.refetch()]),
+      }}
       listHeader={
         <>
           <FortnightCard

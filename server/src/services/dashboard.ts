@@ -1,4 +1,5 @@
 import type { RequestContext } from '../context.ts';
+import { DASHBOARD_SHIFT_COUNT } from '../domain/offline-snapshot.ts';
 import { toShift } from '../policies/shifts.ts';
 import { countUnreadAlerts, listAlerts } from '../repositories/alert-inbox.ts';
 import {
@@ -9,8 +10,6 @@ import {
 } from '../repositories/worker-shifts.ts';
 import type { Dashboard } from '../schemas/dashboard.ts';
 
-// More than the one that the card shows, so that a cached Dashboard stays right offline.
-const UPCOMING_SHIFT_COUNT = 5;
 const UNREAD_ALERT_COUNT = 5;
 
 export function getDashboard({ database, clock, organization, caller }: RequestContext): Dashboard {
@@ -19,7 +18,7 @@ export function getDashboard({ database, clock, organization, caller }: RequestC
   const clockedInShifts = listClockedInShifts(database, orgId, caller.id);
   const upcomingShifts = listNextShifts(database, orgId, caller.id, {
     now,
-    rowCount: UPCOMING_SHIFT_COUNT,
+    rowCount: DASHBOARD_SHIFT_COUNT,
   });
   const unreadAlerts = listAlerts(
     database,
