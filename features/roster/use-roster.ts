@@ -17,6 +17,7 @@ export interface Roster {
   /** Set while it stands in for a window that could not be read. */
   snapshot: StoredSnapshot | undefined;
   status: QueryStatus;
+  onVisibleRowsChange(rowIds: string[]): void;
 }
 
 function listWindowShifts(window: WindowState, snapshot: StoredSnapshot | undefined): Shift[] {
@@ -40,7 +41,7 @@ export function useRoster(scope: RosterScope, windowIndexes: number[]): Roster {
     () => windowIndexes.map((index) => getWindowArg(scope, index, timeZone)),
     [scope, windowIndexes, timeZone],
   );
-  const { windows, refetch } = useWindowStates(args);
+  const { windows, refetch, onVisibleRowsChange } = useWindowStates(args);
 
   const needsSnapshot = scope === 'mine' && windows.some((window) => !window.isCurrent);
   const readCache = useAppSelector((state) => (needsSnapshot ? state.readCache : undefined));
@@ -69,5 +70,6 @@ export function useRoster(scope: RosterScope, windowIndexes: number[]): Roster {
     windows,
     snapshot,
     status: { failure: failedWindow?.failure, fetchedAtMs, refetch },
+    onVisibleRowsChange,
   };
 }

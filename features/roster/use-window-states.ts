@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useMemo, useRef } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 import { shallowEqual } from 'react-redux';
 import type { RequestFailure } from '@/api/http/request-failure';
 import { rosterWindowApi, type RosterWindow, type RosterWindowArg } from '@/api/roster-window.api';
@@ -24,6 +24,18 @@ interface Subscription {
   unsubscribe(): void;
 }
 
+/** The `windows` that hold a row in `rowIds`, those between them, and one more on each side. */
+function listNearbyWindows(windows: WindowState[], rowIds: string[]): WindowState[] {
+  const visibleIndexes = windows.flatMap(({ data }, index) =>
+    data?.items.some(({ id }) => rowIds.includes(id)) ? index : [],
+  );
+  if (visibleIndexes.length === 0) return windows;
+  return windows.slice(
+    Math.max(0, Math.min(...visibleIndexes) - 1),
+    Math.max(...visibleIndexes) + 2,
+  );
+}
+
 function selectWindowState(state: RootState, arg: RosterWindowArg): WindowState {
   const { data, error } = getRosterWindow.select(arg)(state);
   const entry = state.readCache.entries[getCacheKey('listShifts', arg)];
@@ -47,7 +59,9 @@ function areStatesEqual(a: WindowState[], b: WindowState[]): boolean {
  */
 export function useWindowStates(args: RosterWindowArg[]): {
   windows: WindowState[];
+  /** Refetches the windows near the visible rows. Each other one waits until it is scrolled near. */
   refetch(): Promise<unknown>;
+  onVisibleRowsChange(rowIds: string[]): void;
 } {
   const dispatch = useAppDispatch();
   const subscriptionsRef = useRef(new Map<string, Subscription>());
@@ -74,21 +88,37 @@ export function useWindowStates(args: RosterWindowArg[]): {
     };
   }, []);
 
-  const refetch = useCallback(
-    () =>
-      Promise.all(
-        [...subscriptionsRef.current.values()].map((subscription) => subscription.refetch()),
-      ),
-    [],
-  );
-  const isFetching = useAppSelector((state) =>
-    args.some((arg) => getRosterWindow.select(arg)(state).isLoading),
-  );
-  useRefetchTriggers(refetch, isFetching);
-
   const windows = useAppSelector(
     (state) => args.map((arg) => selectWindowState(state, arg)),
     areStatesEqual,
   );
-  return { windows, refetch };
+  const outdatedKeysRef = useRef(new Set<string>());
+  const visibleRowIdsRef = useRef<string[]>([]);
+
+  function refetchOutdatedWindows(): Promise<unknown> {
+    const nearbyWindows = listNearbyWindows(windows, visibleRowIdsRef.current);
+    const keys = windows
+      .filter((window) => window.failure || nearbyWindows.includes(window))
+      .map(({ arg }) => JSON.stringify(arg))
+      .filter((key) => outdatedKeysRef.current.has(key));
+    keys.forEach((key) => outdatedKeysRef.current.delete(key));
+    return Promise.all(keys.map((key) => subscriptionsRef.current.get(key)?.refetch()));
+  }
+
+  function refetch(): Promise<unknown> {
+    outdatedKeysRef.current = new Set(argsByKey.keys());
+    return refetchOutdatedWindows();
+  }
+
+  function onVisibleRowsChange(rowIds: string[]): void {
+    if (rowIds.length === 0) return;
+    visibleRowIdsRef.current = rowIds;
+    void refetchOutdatedWindows();
+  }
+
+  const isFetching = useAppSelector((state) =>
+    args.some((arg) => getRosterWindow.select(arg)(state).isLoading),
+  );
+  useRefetchTriggers(refetch, isFetching);
+  return { windows, refetch, onVisibleRowsChange };
 }

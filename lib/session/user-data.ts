@@ -2,7 +2,7 @@ import type { HttpClient } from '@/api/http/http-client';
 import type { DeviceServices } from '@/lib/device/device-services';
 import { dataOutdated } from '@/lib/store/connection-slice';
 import { draftsLoaded } from '@/lib/store/drafts-slice';
-import { trimReadCache } from '@/lib/store/read-cache-limits';
+import { dropExpiredEntries, hasSameResponses, trimReadCache } from '@/lib/store/read-cache-limits';
 import { EMPTY_READ_CACHE, readCacheLoaded } from '@/lib/store/read-cache-slice';
 import type { AppStore } from '@/lib/store/store';
 import { mirrorToStorage } from '@/lib/store/store-mirror';
@@ -52,7 +52,7 @@ export async function openUserData(
   ]);
   if (drafts.status === 'loaded') store.dispatch(draftsLoaded(drafts.state));
   if (cache.status === 'loaded' && cache.state.userId === userId)
-    store.dispatch(readCacheLoaded(trimReadCache(cache.state, Date.now())));
+    store.dispatch(readCacheLoaded(dropExpiredEntries(cache.state, Date.now())));
 
   const stopWatchingDraftPhotos = watchDraftPhotos(store, services.photoFiles);
   const mirrors = [
@@ -65,6 +65,7 @@ export async function openUserData(
       select: (state) => state.readCache,
       save: (readCache) => storedCache.save({ ...trimReadCache(readCache, Date.now()), userId }),
       delayMs: CACHE_WRITE_DELAY_MS,
+      isEquivalent: hasSameResponses,
     }),
   ];
 

@@ -11,12 +11,14 @@ interface MirrorOptions<Value> {
   select(state: RootState): Value;
   save(value: Value): Promise<void>;
   delayMs: number;
+  /** A change between equivalent values starts no write. The next write or flush includes it. */
+  isEquivalent?(previous: Value, next: Value): boolean;
 }
 
 /** Saves a part of the store at most once every `delayMs`. A failed write is repeated by the next. */
 export function mirrorToStorage<Value>(
   store: AppStore,
-  { select, save, delayMs }: MirrorOptions<Value>,
+  { select, save, delayMs, isEquivalent }: MirrorOptions<Value>,
 ): StoreMirror {
   let latestValue = select(store.getState());
   let isDirty = false;
@@ -40,9 +42,9 @@ export function mirrorToStorage<Value>(
   const unsubscribe = store.subscribe(() => {
     const value = select(store.getState());
     if (value === latestValue) return;
+    if (!isEquivalent?.(latestValue, value)) timer ??= setTimeout(flush, delayMs);
     latestValue = value;
     isDirty = true;
-    timer ??= setTimeout(flush, delayMs);
   });
 
   return {

@@ -1,13 +1,17 @@
 import { formatCount } from '@domain/text';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import type { PayPeriodSummary } from '@/api/generated';
 import { Banner, ListRow, RowGroup, Section } from '@/components/ui';
 import { ROUTES } from '@/constants/routes';
 import { countBlockers, formatBlockedWorkers } from '../payroll-text';
 import { ReminderButton } from './ReminderButton';
 
-export function BlockersSection({ summary }: { summary: PayPeriodSummary }): ReactElement | null {
+export const BlockersSection = memo(function BlockersSection({
+  summary,
+}: {
+  summary: PayPeriodSummary;
+}): ReactElement | null {
   const { blockerCounts: counts, unfinishedShiftCount, workers } = summary;
   const remindableCount = workers.filter((worker) => worker.canBeReminded).length;
   if (countBlockers(counts) + unfinishedShiftCount === 0) {
@@ -64,4 +68,4 @@ export function BlockersSection({ summary }: { summary: PayPeriodSummary }): Rea
       )}
     </Section>
   );
-}
+});

@@ -81,6 +81,7 @@ export function RosterList({ scope, toolbar, requestActions }: RosterViewProps):
         items: isKnown ? rows : undefined,
         isLoadingMore: roster.isReady && roster.isLoadingLater,
         loadMore: hasRows ? loadLater : undefined,
+        onVisibleRowsChange: roster.onVisibleRowsChange,
       }}
       listHeader={
         hasRows &&
