@@ -1,6 +1,6 @@
+import type { Instant } from '@domain/instant';
 import type { HomeShiftGroup, Shift } from '@/api/generated';
 import { ROUTES } from '@/constants/routes';
-import type { Instant } from '@domain/instant';
 
 export const HOME_SHIFT_GROUPS: Record<
   HomeShiftGroup,

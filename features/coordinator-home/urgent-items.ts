@@ -42,7 +42,7 @@ function listIncidentItems(
     key: incident.id,
     title: [getIncidentTitle(incident), incident.clientName].filter(Boolean).join(' · '),
     subtitle: incident.nextNotificationDueAt
-      ? `Commission notice ${getCountdownBadge(incident.nextNotificationDueAt, now).label.toLowerCase()}`
+      ? `NDIS notification ${getCountdownBadge(incident.nextNotificationDueAt, now).label.toLowerCase()}`
       : `${incident.reporterName} · ${formatAge(incident.occurredAt, now)}`,
     href: ROUTES.incident(incident.id),
   }));

@@ -26,6 +26,13 @@ interface PeopleNames {
 
 const MAX_LISTED_DATES = 4;
 
+export const ALREADY_ENDED_NOTICE: Notice = {
+  title: 'This shift has already ended',
+  detail: "Workers can't request it or clock in. Check the date and times.",
+  tone: 'warning',
+  icon: 'time-outline',
+};
+
 function compactNotices(notices: (Notice | false)[]): Notice[] {
   return notices.filter((notice) => notice !== false);
 }

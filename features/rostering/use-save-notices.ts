@@ -3,8 +3,13 @@ import { useWatch, type Control } from 'react-hook-form';
 import type { Shift, ShiftSeries } from '@/api/generated';
 import { useTimeZone } from '@/lib/hooks/use-app';
 import { useCachedQuery } from '@/lib/hooks/use-cached-query';
-import { useToday } from '@/lib/hooks/use-now';
-import { describeAssignmentCheck, describeSeriesOutcome, type Notice } from './notices';
+import { useNow, useToday } from '@/lib/hooks/use-now';
+import {
+  ALREADY_ENDED_NOTICE,
+  describeAssignmentCheck,
+  describeSeriesOutcome,
+  type Notice,
+} from './notices';
 import { toSeriesInput, toSeriesUpdate, toShiftSchedule } from './shift-form-requests';
 import { isScheduleValid, type ScheduleValues, type ShiftFormValues } from './shift-form-values';
 
@@ -26,14 +31,14 @@ export function useSaveNotices(
 ): Notice[] {
   const timeZone = useTimeZone();
   const today = useToday();
+  const now = useNow();
   const values = useScheduleValues(control);
   const isValid = isScheduleValid(values, { timeZone, earliestDate: shift ? null : today });
+  const schedule = isValid && !values.isRepeating ? toShiftSchedule(values, timeZone) : undefined;
 
   const check = useCachedQuery(
     'checkShift',
-    isValid && !values.isRepeating
-      ? { shiftCheckInput: { ...toShiftSchedule(values, timeZone), shiftId: shift?.id } }
-      : skipToken,
+    schedule ? { shiftCheckInput: { ...schedule, shiftId: shift?.id } } : skipToken,
   );
   const creation = useCachedQuery(
     'previewShiftSeries',
@@ -49,7 +54,10 @@ export function useSaveNotices(
 
   const names = { workerName: values.worker?.name ?? '', clientName: values.client?.name ?? '' };
   const seriesQuery = series ? update : creation;
-  if (check.data) return describeAssignmentCheck(check.data, names);
+  if (schedule && check.data) {
+    const notices = describeAssignmentCheck(check.data, names);
+    return !shift && schedule.end <= now ? [ALREADY_ENDED_NOTICE, ...notices] : notices;
+  }
   if (seriesQuery.data) return describeSeriesOutcome(seriesQuery.data, names, today);
 
   const { failure } = values.isRepeating ? seriesQuery : check;

@@ -1,4 +1,5 @@
-import type { Instant } from '@domain/instant';
+import { CLOCK_IN_GRACE_MINUTES } from '@domain/clock';
+import { addMinutes, type Instant } from '@domain/instant';
 import { formatCount } from '@domain/text';
 import { formatLocalDate } from '@domain/time-format';
 import { toLocalDate } from '@domain/time-zone';
@@ -14,15 +15,26 @@ const STATUS_BADGES: Record<Shift['status'], { label: string; tone: Tone }> = {
   cancelled: { label: 'Cancelled', tone: 'danger' },
 };
 
+const NO_CLOCK_IN_BADGE = { label: 'No clock-in', tone: 'warning' } as const;
+
 export function getShiftBadge(
   shift: Pick<Shift, 'status' | 'end'>,
   now: Instant,
 ): { label: string; tone: Tone } {
-  if (shift.status === 'assigned' && shift.end <= now)
-    return { label: 'No clock-in', tone: 'warning' };
+  if (shift.status === 'assigned' && shift.end <= now) return NO_CLOCK_IN_BADGE;
   if (shift.status === 'in_progress' && shift.end <= now)
     return { label: 'No clock-out', tone: 'warning' };
   return STATUS_BADGES[shift.status];
+}
+
+/** Coordinators see a missing clock-in while the shift can still be covered, not only after it ends. */
+export function getLateBadge(
+  shift: Pick<Shift, 'status' | 'start'>,
+  now: Instant,
+): typeof NO_CLOCK_IN_BADGE | undefined {
+  const isLate =
+    shift.status === 'assigned' && addMinutes(shift.start, CLOCK_IN_GRACE_MINUTES) <= now;
+  return isLate ? NO_CLOCK_IN_BADGE : undefined;
 }
 
 /** The client's name, or the suburb of an open shift whose client the worker may not see. */

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { cleanupAsync, screen } from '@testing-library/react-native';
+import { act, cleanupAsync, fireEvent, screen } from '@testing-library/react-native';
 import { ROUTES } from '@/constants/routes';
 import { createProvider, type Account } from '../support/provider';
 import {
   launchApp,
+  launchAppAt,
   openRoute,
   press,
   server,
@@ -14,9 +15,8 @@ import {
 
 type Provider = Awaited<ReturnType<typeof createProvider>>;
 
-async function openQueue(coordinator: Account, queue: Parameters<typeof ROUTES.approvals>[0]) {
-  await launchApp(coordinator);
-  await openRoute(ROUTES.approvals(queue));
+function openQueue(coordinator: Account, queue: Parameters<typeof ROUTES.approvals>[0]) {
+  return launchAppAt(coordinator, ROUTES.approvals(queue));
 }
 
 describe('requests', () => {
@@ -214,6 +214,45 @@ describe('timesheets', () => {
       await screen.findByText('This timesheet was already decided: Omar Haddad approved it.'),
     ).toBeOnTheScreen();
     await waitUntilAbsent('Send this timesheet back?');
+  });
+
+  it('does not approve hours that were resubmitted after the card loaded', async () => {
+    const { coordinator, worker, timesheet } = await createSubmittedTimesheet();
+    const { id, shiftId, start, end } = timesheet;
+    await launchApp(coordinator);
+    await screen.findByText('3.5 hours');
+    await coordinator.api.post(`/timesheets/${id}/review`, {
+      decision: 'rejected',
+      comment: 'Check the break.',
+    });
+    await worker.api.post('/timesheets', { shiftId, start, end, breakMin: 0, status: 'submitted' });
+
+    await press('Approve');
+
+    expect(await screen.findByText('4 hours')).toBeOnTheScreen();
+    expect((await coordinator.api.get(`/timesheets/${id}`)).status).toBe('submitted');
+  });
+
+  it('sends a second approval while the first is in flight', async () => {
+    const provider = await createSubmittedTimesheet();
+    await submitTimesheet(provider, '2027-01-12');
+    await launchApp(provider.coordinator);
+    const approveButtons = await screen.findAllByRole('button', { name: 'Approve' });
+
+    await act(async () => approveButtons.forEach((button) => fireEvent.press(button)));
+
+    expect(await screen.findByText('No timesheets waiting')).toBeOnTheScreen();
+  });
+
+  it("approves from the shift's screen", async () => {
+    const { coordinator, timesheet } = await createSubmittedTimesheet();
+    await launchAppAt(coordinator, ROUTES.manageShift(timesheet.shiftId));
+    await screen.findByRole('heading', { name: 'Timesheet' });
+
+    await press('Approve');
+    await press('Approve timesheet');
+
+    expect(await screen.findByText('Approved')).toBeOnTheScreen();
   });
 
   async function openApproveAllSheet() {

@@ -103,7 +103,7 @@ describe('Home', () => {
 
     await launchApp(coordinator);
 
-    expect(await screen.findByText('Commission notice due in 3 h 9 min')).toBeOnTheScreen();
+    expect(await screen.findByText('NDIS notification due in 3 h 9 min')).toBeOnTheScreen();
   });
 
   it('leads an empty organisation to its next set-up step', async () => {

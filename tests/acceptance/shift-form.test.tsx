@@ -64,6 +64,14 @@ describe('a new shift', () => {
     ]);
   });
 
+  it('warns that its times have already ended', async () => {
+    await openNewShift();
+
+    await pickValue('Date', '2027-01-10');
+
+    expect(await screen.findByText('This shift has already ended')).toBeOnTheScreen();
+  });
+
   it('needs a client', async () => {
     const { coordinator } = await createProvider(server);
     await launchApp(coordinator);

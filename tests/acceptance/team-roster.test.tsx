@@ -2,8 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { ROUTES } from '@/constants/routes';
 import { createProvider, type Account } from '../support/provider';
 import {
-  launchApp,
-  openRoute,
+  launchAppAt,
   pickValue,
   press,
   server,
@@ -13,11 +12,6 @@ import {
 } from '../support/render-app';
 
 const THURSDAY = { start: '2027-01-14T09:00+11:00', end: '2027-01-14T13:00+11:00' };
-
-async function openAs(coordinator: Account, href: string) {
-  await launchApp(coordinator);
-  await openRoute(href);
-}
 
 function waitForShift(coordinator: Account, id: string, expected: object) {
   return waitFor(async () =>
@@ -29,7 +23,7 @@ describe('the team roster', () => {
   it('shows the rest of the week in the week view', async () => {
     const { coordinator, createShift } = await createProvider(server);
     await createShift(THURSDAY);
-    await openAs(coordinator, ROUTES.teamRoster);
+    await launchAppAt(coordinator, ROUTES.teamRoster);
     await screen.findByText('No shifts on this day');
 
     await press('Week', 'tab');
@@ -37,10 +31,23 @@ describe('the team roster', () => {
     expect(await screen.findByText('Mia Tran · 4 h')).toBeOnTheScreen();
   });
 
+  it.each([
+    { time: '09:09', badge: 'Assigned' },
+    { time: '09:10', badge: 'No clock-in' },
+  ])('labels a 9:00 am shift with no clock-in $badge at $time', async ({ time, badge }) => {
+    const { coordinator, createShift } = await createProvider(server);
+    await createShift();
+    await setTime(`2027-01-11T${time}+11:00`);
+
+    await launchAppAt(coordinator, ROUTES.teamRoster);
+
+    expect(await screen.findByText(badge)).toBeOnTheScreen();
+  });
+
   it('leads from an empty day to a shift a year away', async () => {
     const { coordinator, createShift } = await createProvider(server);
     await createShift({ start: '2028-02-01T09:00+11:00', end: '2028-02-01T13:00+11:00' });
-    await openAs(coordinator, ROUTES.teamRoster);
+    await launchAppAt(coordinator, ROUTES.teamRoster);
 
     await press('Next shift: Tue 1 Feb 2028');
 
@@ -55,7 +62,7 @@ describe('the team roster', () => {
     const { coordinator, createShift, createClient } = await createProvider(server);
     await createShift();
     await createShift({ clientId: (await createClient()).id, workerId: null });
-    await openAs(coordinator, ROUTES.teamRoster);
+    await launchAppAt(coordinator, ROUTES.teamRoster);
     await screen.findByText(hidden);
 
     await press(`Filter by ${filter}`);
@@ -72,7 +79,7 @@ describe("a coordinator's shift screen", () => {
   it('unassigns the worker', async () => {
     const { coordinator, createShift } = await createProvider(server);
     const { id } = await createShift(THURSDAY);
-    await openAs(coordinator, ROUTES.manageShift(id));
+    await launchAppAt(coordinator, ROUTES.manageShift(id));
 
     await press('Unassign');
     await press('Unassign and open shift');
@@ -80,9 +87,19 @@ describe("a coordinator's shift screen", () => {
     await waitForShift(coordinator, id, { status: 'open', workerId: null });
   });
 
+  it('calls the worker', async () => {
+    const { coordinator, createUser, createShift } = await createProvider(server);
+    const shift = await createShift({ workerId: (await createUser({ phone: '0491 570 156' })).id });
+    const phone = await launchAppAt(coordinator, ROUTES.manageShift(shift.id));
+
+    await press('Call Arjun, 0491 570 156');
+
+    expect(phone.systemCalls).toContain('call 0491 570 156');
+  });
+
   it('needs a reason to cancel', async () => {
     const { coordinator, createShift } = await createProvider(server);
-    await openAs(coordinator, ROUTES.manageShift((await createShift()).id));
+    await launchAppAt(coordinator, ROUTES.manageShift((await createShift()).id));
 
     await press('Cancel shift');
     await press('Cancel this shift');
@@ -92,7 +109,7 @@ describe("a coordinator's shift screen", () => {
 
   it('shows a cancellation and its reason in the history', async () => {
     const { coordinator, createShift } = await createProvider(server);
-    await openAs(coordinator, ROUTES.manageShift((await createShift()).id));
+    await launchAppAt(coordinator, ROUTES.manageShift((await createShift()).id));
 
     await press('Cancel shift');
     await typeText('Why is it cancelled?', 'Family holiday');
@@ -115,7 +132,7 @@ describe("a coordinator's shift screen", () => {
     const { items } = await coordinator.api.get(
       '/shifts?from=2027-01-18T00:00:00Z&to=2027-01-20T00:00:00Z',
     );
-    await openAs(coordinator, ROUTES.manageShift(items[0].id));
+    await launchAppAt(coordinator, ROUTES.manageShift(items[0].id));
 
     await press('Cancel shift');
     await press('This and later', 'radio');
@@ -129,7 +146,7 @@ describe("a coordinator's shift screen", () => {
   it('starts a duplicate with the tasks of the original', async () => {
     const { coordinator, createShift } = await createProvider(server);
     const { id } = await createShift({ tasks: ['Hydrotherapy'] });
-    await openAs(coordinator, ROUTES.manageShift(id));
+    await launchAppAt(coordinator, ROUTES.manageShift(id));
 
     await press('Duplicate');
 
@@ -140,7 +157,7 @@ describe("a coordinator's shift screen", () => {
     const { coordinator, worker, createShift } = await createProvider(server);
     const { id } = await createShift({ ...THURSDAY, workerId: null });
     await worker.api.post(`/shifts/${id}/requests`, { message: 'I know the routine' });
-    await openAs(coordinator, ROUTES.manageShift(id));
+    await launchAppAt(coordinator, ROUTES.manageShift(id));
 
     await press(/^Mia Tran, “I know the routine”/);
     await press('Assign shift');
@@ -153,7 +170,7 @@ describe("a coordinator's shift screen", () => {
     const { coordinator, createShift, clockShift } = await createProvider(server);
     const shift = await createShift();
     await clockShift(shift, 'in');
-    await openAs(coordinator, ROUTES.manageShift(shift.id));
+    await launchAppAt(coordinator, ROUTES.manageShift(shift.id));
 
     await press('Record clock-out');
     await pickValue('Time', '13:10');
@@ -165,7 +182,7 @@ describe("a coordinator's shift screen", () => {
 
   it('refuses a manual clock event in the future', async () => {
     const { coordinator, createShift } = await createProvider(server);
-    await openAs(coordinator, ROUTES.manageShift((await createShift()).id));
+    await launchAppAt(coordinator, ROUTES.manageShift((await createShift()).id));
 
     await press('Record clock-in');
     await pickValue('Time', '09:30');
@@ -182,7 +199,7 @@ describe("a coordinator's shift screen", () => {
     await coordinator.api.post(`/shifts/${shift.id}/manual-clock`, manualEvent);
     await clockShift(shift, 'in', '2027-01-11T09:07+11:00');
 
-    await openAs(coordinator, ROUTES.manageShift(shift.id));
+    await launchAppAt(coordinator, ROUTES.manageShift(shift.id));
 
     expect(await screen.findByText('Today · Entered by a coordinator')).toBeOnTheScreen();
     expect(screen.getByText("Today · From the worker's phone")).toBeOnTheScreen();
@@ -197,7 +214,7 @@ describe('Find a worker', () => {
     await createShift(THURSDAY);
     const clientId = (await createClient()).id;
     const shift = await createShift({ ...THURSDAY, clientId, workerId: null });
-    await openAs(coordinator, ROUTES.findWorker(shift.id));
+    await launchAppAt(coordinator, ROUTES.findWorker(shift.id));
     await screen.findByText('Best matches');
     return { coordinator, freeWorker, shift, createUser };
   }

@@ -36,7 +36,7 @@ export function ApproveAllBanner(): ReactElement {
           tone="success"
           icon="checkmark-done-outline"
           title={`${preview.count} ready to approve`}
-          message={formatCount(preview.hours, 'hour')}
+          message={`${formatCount(preview.hours, 'hour')}, no flags`}
           action={{ label: 'Approve all', onPress: () => setConfirmedPreview(preview) }}
         />
       )}

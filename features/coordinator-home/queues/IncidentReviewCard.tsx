@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import type { Incident } from '@/api/generated';
+import { createIncidentReviewStart } from '@/components/records/decisions/decisions';
 import { listIncidentBadges } from '@/components/records/IncidentCard';
 import { PhotoStrip } from '@/components/records/PhotoStrip';
 import { AppText, Badge, Button, Panel, Row } from '@/components/ui';
@@ -10,7 +11,6 @@ import { formatIncidentTitle, getCountdownBadge } from '@/lib/format/incidents';
 import { useTimeZone } from '@/lib/hooks/use-app';
 import { useNow, useToday } from '@/lib/hooks/use-now';
 import { CardHeader, CardNote } from './CardParts';
-import { createIncidentReviewStart } from './decisions';
 import { useQueueActions } from './QueueActionsProvider';
 
 export function IncidentReviewCard({ incident }: { incident: Incident }): ReactElement {

@@ -4,19 +4,18 @@ import { formatShiftTimes } from '@domain/time-format';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import type { LeaveApplication } from '@/api/generated';
+import {
+  createLeaveCancellation,
+  createLeaveDecision,
+  describeLeaveImpact,
+} from '@/components/records/decisions/decisions';
 import { Button, Panel } from '@/components/ui';
 import { ROUTES } from '@/constants/routes';
 import { getShiftTitle } from '@/lib/format/shifts';
 import { useTimeZone } from '@/lib/hooks/use-app';
-import {
-  CardHeader,
-  CardNote,
-  DecisionButtons,
-  DecisionRecord,
-  Quotation,
-  STATUS_BADGES,
-} from './CardParts';
-import { createLeaveCancellation, createLeaveDecision, describeLeaveImpact } from './decisions';
+import { CardHeader, CardNote, Quotation } from './CardParts';
+import { DecisionButtons } from './DecisionButtons';
+import { DecisionRecord, STATUS_BADGES } from './DecisionRecord';
 import { useQueueActions } from './QueueActionsProvider';
 
 const MAX_LISTED_SHIFTS = 10;

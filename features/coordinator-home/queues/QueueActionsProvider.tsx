@@ -1,20 +1,21 @@
 import { createContext, useContext, useState, type ReactElement, type ReactNode } from 'react';
 import type { TimesheetDetail } from '@/api/generated';
+import { toRequestFailure } from '@/api/http/request-failure';
+import type { Decision } from '@/components/records/decisions/decisions';
+import { DecisionSheet } from '@/components/records/decisions/DecisionSheet';
 import { ReportCard } from '@/components/records/ReportCard';
 import { Sheet } from '@/components/ui';
-import { useAction } from '@/lib/hooks/use-action';
+import { describeFailure } from '@/lib/format/failure';
 import { useAppDispatch } from '@/lib/hooks/use-app';
 import { useToast } from '@/lib/hooks/use-toast';
-import type { Decision } from './decisions';
-import { DecisionSheet } from './DecisionSheet';
 
 interface QueueActions {
   /** Sends the decision at once, with no comment. */
   sendDecision(decision: Decision): void;
   openDecisionSheet(decision: Decision): void;
   openReportSheet(timesheet: TimesheetDetail): void;
-  /** The item whose `sendDecision` is in flight. */
-  sendingItemId: string | null;
+  /** The items whose `sendDecision` is in flight. */
+  sendingItemIds: string[];
 }
 
 const QueueActionsContext = createContext<QueueActions | null>(null);
@@ -31,18 +32,26 @@ export function QueueActionsProvider({ children }: { children: ReactNode }): Rea
   const showToast = useToast();
   const [openDecision, setOpenDecision] = useState<Decision | null>(null);
   const [openTimesheet, setOpenTimesheet] = useState<TimesheetDetail | null>(null);
-  const [lastSentItemId, setLastSentItemId] = useState<string | null>(null);
-  const sendAction = useAction(async (decision: Decision) => {
-    setLastSentItemId(decision.itemId);
-    await decision.send(dispatch, { comment: '', selectedShiftIds: [] });
-    showToast(decision.successMessage);
-  });
+  const [sendingItemIds, setSendingItemIds] = useState<string[]>([]);
+
+  // `useAction` would ignore Approve on the next card while this request is in flight.
+  async function sendDecision(decision: Decision): Promise<void> {
+    setSendingItemIds((ids) => [...ids, decision.itemId]);
+    try {
+      await decision.send(dispatch, { comment: '', selectedShiftIds: [] });
+      showToast(decision.successMessage);
+    } catch (error) {
+      showToast(describeFailure(toRequestFailure(error)), 'error');
+    } finally {
+      setSendingItemIds((ids) => ids.filter((id) => id !== decision.itemId));
+    }
+  }
 
   const actions: QueueActions = {
-    sendDecision: sendAction.run,
+    sendDecision,
     openDecisionSheet: setOpenDecision,
     openReportSheet: setOpenTimesheet,
-    sendingItemId: sendAction.isRunning ? lastSentItemId : null,
+    sendingItemIds,
   };
   return (
     <QueueActionsContext value={actions}>

@@ -1,21 +1,20 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import type { ShiftRequest } from '@/api/generated';
+import { createRequestDecision } from '@/components/records/decisions/decisions';
 import { Badge, Panel, Row } from '@/components/ui';
 import { ROUTES } from '@/constants/routes';
 import { formatDayAndTimeRange, formatHours } from '@/lib/format/dates';
 import { getFirstName } from '@/lib/format/names';
 import { useTimeZone } from '@/lib/hooks/use-app';
 import { useToday } from '@/lib/hooks/use-now';
-import {
-  CardHeader,
-  CardNote,
-  DecisionButtons,
-  DecisionRecord,
-  Quotation,
-  STATUS_BADGES,
-} from './CardParts';
-import { createRequestDecision, describeClientAccess } from './decisions';
+import { CardHeader, CardNote, Quotation } from './CardParts';
+import { DecisionButtons } from './DecisionButtons';
+import { DecisionRecord, STATUS_BADGES } from './DecisionRecord';
+
+function describeClientAccess({ workerName, shift }: ShiftRequest): string {
+  return `Approving gives ${getFirstName(workerName)} access to the profile of ${shift.clientName ?? 'this client'}`;
+}
 
 function CheckBadges({ check }: { check: NonNullable<ShiftRequest['check']> }): ReactElement {
   return (

@@ -34,14 +34,18 @@ function listWarningLabels({ concerns, flags }: TimesheetDetail): string[] {
 }
 
 function formatClaim({ breakMin, km, sleepoverMin, wakeUpMin }: TimesheetDetail): string {
-  return [
-    breakMin > 0 ? `${formatMinutes(breakMin)} break` : 'No break',
-    km > 0 && `${km.toLocaleString('en-AU')} km`,
-    sleepoverMin > 0 && `${formatMinutes(sleepoverMin)} sleepover`,
-    wakeUpMin > 0 && `${formatMinutes(wakeUpMin)} awake`,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  return (
+    [
+      breakMin > 0 ? `${formatMinutes(breakMin)} break` : 'No break',
+      km > 0 && `${km.toLocaleString('en-AU')} km`,
+      sleepoverMin > 0 && `${formatMinutes(sleepoverMin)} sleepover`,
+      wakeUpMin > 0 && `${formatMinutes(wakeUpMin)} awake`,
+    ]
+      .filter((part) => part !== false)
+      // Non-breaking spaces keep a number on the same line as its unit.
+      .map((part) => part.replaceAll(' ', '\u00a0'))
+      .join(' · ')
+  );
 }
 
 function describeClockReason({ kind, distanceM, flags, outsideReason }: ClockEvent): string {

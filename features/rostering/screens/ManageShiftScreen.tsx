@@ -7,7 +7,7 @@ import { AddressPanel } from '@/components/records/AddressPanel';
 import { MedicalAlertsPanel } from '@/components/records/MedicalAlertsPanel';
 import { ShiftSummary } from '@/components/records/ShiftSummary';
 import { Badge, Button } from '@/components/ui';
-import { getShiftBadge } from '@/lib/format/shifts';
+import { getLateBadge, getShiftBadge } from '@/lib/format/shifts';
 import { useCachedQuery, type QueryStatus } from '@/lib/hooks/use-cached-query';
 import { useNow } from '@/lib/hooks/use-now';
 import { useShift } from '@/lib/hooks/use-shift';
@@ -27,12 +27,14 @@ function ManagedShift({ shift, query }: { shift: ShiftView; query: QueryStatus }
     'getShiftSeries',
     shift.seriesId ? { id: shift.seriesId } : skipToken,
   );
+  const now = useNow();
+  const badge = getLateBadge(shift, now) ?? getShiftBadge(shift, now);
   const { primaryAction, otherActions, sheet } = useShiftActions(shift, series);
   return (
     <Screen
       title={TITLE}
       query={query}
-      headerAccessory={<Badge {...getShiftBadge(shift, useNow())} />}
+      headerAccessory={<Badge {...badge} />}
       footer={
         primaryAction && (
           <Button

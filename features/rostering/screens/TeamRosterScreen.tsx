@@ -5,7 +5,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import type { Shift } from '@/api/generated';
 import { ListScreen } from '@/components/layout';
 import { DayHeading } from '@/components/records/DayHeading';
-import { ShiftCard } from '@/components/records/ShiftCard';
+import { TeamShiftCard } from '@/components/records/TeamShiftCard';
 import { WeekStrip } from '@/components/records/WeekStrip';
 import { Button, Segments, type Action } from '@/components/ui';
 import { ROUTES } from '@/constants/routes';
@@ -79,11 +79,7 @@ export function TeamRosterScreen(): ReactElement {
         row.type === 'heading' ? (
           <DayHeading date={row.date} />
         ) : (
-          <ShiftCard
-            shift={row.shift}
-            detail={row.shift.workerName ?? 'No worker'}
-            onPress={openShift}
-          />
+          <TeamShiftCard shift={row.shift} onPress={openShift} />
         )
       }
       listProps={{ getItemType: getRowType }}

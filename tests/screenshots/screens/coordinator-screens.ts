@@ -1,6 +1,11 @@
 import type { Page } from '@playwright/test';
 import { ROUTES } from '@/constants/routes';
-import { fillField, ID_PLACEHOLDERS as IDS, type ScreenDefinition } from './screen-definition';
+import {
+  chooseImportFile,
+  fillField,
+  ID_PLACEHOLDERS as IDS,
+  type ScreenDefinition,
+} from './screen-definition';
 
 const COORDINATOR = { login: 'grace' };
 const LIST = { ...COORDINATOR, query: 'list', emptyLogin: 'new' } as const;
@@ -130,7 +135,12 @@ export const COORDINATOR_SCREENS: ScreenDefinition[] = [
     ...RECORD,
     name: 'incident',
     path: ROUTES.incident(IDS.incident),
-    sheets: { notification: [/^Record /], 'not-reportable': ["This isn't reportable"] },
+    sheets: {
+      notification: [/^Record /],
+      'not-reportable': ["This isn't reportable"],
+      reportable: [/^Serious injury/],
+      'follow-up': ['Add follow-up'],
+    },
   },
   {
     ...LIST,
@@ -142,10 +152,36 @@ export const COORDINATOR_SCREENS: ScreenDefinition[] = [
     ...COORDINATOR,
     name: 'records',
     path: ROUTES.records,
-    sheets: { 'incident-register': [/^Incident register/] },
+    sheets: { 'incident-register': [/^Incident register/], client: [/^A client's record/] },
   },
   { ...COORDINATOR, name: 'import-clients', path: ROUTES.importFile('clients') },
+  {
+    ...COORDINATOR,
+    name: 'import-problems',
+    path: ROUTES.importFile('clients'),
+    steps: [
+      chooseImportFile(['Name,DOB,Address', 'Ana P.,31/2/1990,3 Hill St', 'Sam Z.,5/6/1990,']),
+    ],
+  },
   { ...COORDINATOR, name: 'import-team', path: ROUTES.importFile('users') },
+  {
+    ...COORDINATOR,
+    name: 'import-preview',
+    path: ROUTES.importFile('users'),
+    steps: [
+      chooseImportFile([
+        'Name,Email',
+        'Leila Haddad,leila@example.org',
+        'Mia Tran,mia@example.org',
+      ]),
+    ],
+  },
+  {
+    ...COORDINATOR,
+    name: 'import-repeated',
+    path: ROUTES.importFile('users'),
+    steps: [chooseImportFile(['Name,Email', 'Mia Tran,mia@example.org'])],
+  },
   {
     ...COORDINATOR,
     name: 'organization',

@@ -26,7 +26,7 @@ const SCOPE_OPTIONS = [
 function describeSingleCancellation(shift: Shift): string {
   return [
     shift.workerName && `${shift.workerName} gets an alert.`,
-    shift.status === 'requested' && 'Its requests are turned down.',
+    shift.status === 'requested' && 'Its requests are rejected.',
     shift.clockInAt && 'They can still clock out and be paid for the time worked.',
     shift.seriesId && 'The rest of the repeating shift is kept.',
     "This can't be undone.",

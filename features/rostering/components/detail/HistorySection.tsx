@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ShiftHistoryEntry } from '@/api/generated';
-import { QueryPlaceholder } from '@/components/layout';
-import { AppText, Button, Column, Panel, Row, Section } from '@/components/ui';
+import { LoadMoreButton, SectionPlaceholder } from '@/components/layout';
+import { AppText, Column, Panel, Row, Section } from '@/components/ui';
 import { formatDayAndTime } from '@/lib/format/dates';
 import { useTimeZone } from '@/lib/hooks/use-app';
 import { useToday } from '@/lib/hooks/use-now';
@@ -45,16 +45,9 @@ export function HistorySection({ shiftId }: { shiftId: string }): ReactElement |
           ))}
         </Panel>
       ) : (
-        <QueryPlaceholder query={query} skeletonHeights={[96]} />
+        <SectionPlaceholder query={query} skeletonHeights={[96]} />
       )}
-      {query.hasMore && (
-        <Button
-          variant="text"
-          label="Show more history"
-          isBusy={query.isLoadingMore}
-          onPress={query.loadMore}
-        />
-      )}
+      <LoadMoreButton query={query} label="Show more history" />
     </Section>
   );
 }

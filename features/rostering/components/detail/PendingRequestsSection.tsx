@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import type { Shift, ShiftRequest } from '@/api/generated';
-import { QueryPlaceholder } from '@/components/layout';
+import { LoadMoreButton, SectionPlaceholder } from '@/components/layout';
 import { Avatar, Button, ListRow, RowGroup, Section } from '@/components/ui';
 import { ROUTES } from '@/constants/routes';
 import { usePagedQuery } from '@/lib/hooks/use-paged-query';
@@ -23,7 +23,7 @@ export function PendingRequestsSection({ shift }: { shift: Shift }): ReactElemen
       accessory={
         <Button
           variant="text"
-          label="Open queue"
+          label="Open Approvals"
           onPress={() => router.navigate(ROUTES.approvals('requests'))}
         />
       }
@@ -43,16 +43,9 @@ export function PendingRequestsSection({ shift }: { shift: Shift }): ReactElemen
           ))}
         </RowGroup>
       ) : (
-        <QueryPlaceholder query={query} skeletonHeights={[68]} />
+        <SectionPlaceholder query={query} skeletonHeights={[68]} />
       )}
-      {query.hasMore && (
-        <Button
-          variant="text"
-          label="Show more requests"
-          isBusy={query.isLoadingMore}
-          onPress={query.loadMore}
-        />
-      )}
+      <LoadMoreButton query={query} label="Show more requests" />
       {selected?.check && (
         <AssignSheet
           shift={shift}

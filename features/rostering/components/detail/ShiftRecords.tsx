@@ -1,11 +1,9 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { NoteCard } from '@/components/records/NoteCard';
 import { ReportCard } from '@/components/records/ReportCard';
-import { TimesheetCard } from '@/components/records/TimesheetCard';
-import { Badge, Button, CheckRow, DetailRow, RowGroup, Section } from '@/components/ui';
-import { ROUTES } from '@/constants/routes';
+import { Badge, CheckRow, DetailRow, RowGroup, Section } from '@/components/ui';
 import type { ShiftView } from '@/lib/sync/overlay';
+import { TimesheetSection } from './TimesheetSection';
 
 /** The coordinator's instructions, then what the worker recorded. */
 export function ShiftRecords({ shift }: { shift: ShiftView }): ReactElement {
@@ -40,20 +38,7 @@ export function ShiftRecords({ shift }: { shift: ShiftView }): ReactElement {
           <ReportCard report={report} tasks={tasks} />
         </Section>
       )}
-      {timesheet && (
-        <Section
-          title="Timesheet"
-          accessory={
-            <Button
-              variant="text"
-              label="Open queue"
-              onPress={() => router.navigate(ROUTES.approvals('timesheets'))}
-            />
-          }
-        >
-          <TimesheetCard timesheet={timesheet} />
-        </Section>
-      )}
+      {timesheet && <TimesheetSection timesheet={timesheet} workerName={shift.workerName ?? ''} />}
     </>
   );
 }

@@ -1,11 +1,14 @@
 import { formatSeriesPattern } from '@domain/shift-series';
 import { formatTimeRange } from '@domain/time-format';
+import { skipToken } from '@reduxjs/toolkit/query';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import type { Shift, ShiftSeries } from '@/api/generated';
 import { Avatar, ListRow, RowGroup } from '@/components/ui';
 import { ROUTES } from '@/constants/routes';
-import { useTimeZone } from '@/lib/hooks/use-app';
+import { getFirstName } from '@/lib/format/names';
+import { useDeviceServices, useTimeZone } from '@/lib/hooks/use-app';
+import { useCachedQuery } from '@/lib/hooks/use-cached-query';
 
 interface StaffingPanelProps {
   shift: Shift;
@@ -15,6 +18,13 @@ interface StaffingPanelProps {
 export function StaffingPanel({ shift, series }: StaffingPanelProps): ReactElement {
   const { workerId, workerName, sleepoverStart, sleepoverEnd } = shift;
   const timeZone = useTimeZone();
+  const { system } = useDeviceServices();
+  const isUnfinished = shift.status === 'assigned' || shift.status === 'in_progress';
+  const { data: worker } = useCachedQuery(
+    'getUser',
+    workerId && isUnfinished ? { id: workerId } : skipToken,
+  );
+  const phoneNumber = worker?.phone;
   return (
     <RowGroup>
       {workerId && workerName ? (
@@ -27,6 +37,14 @@ export function StaffingPanel({ shift, series }: StaffingPanelProps): ReactEleme
       ) : (
         <ListRow icon="person-add-outline" tone="warning" title="No worker" />
       )}
+      {phoneNumber ? (
+        <ListRow
+          icon="call-outline"
+          title={`Call ${getFirstName(worker.name)}`}
+          subtitle={phoneNumber}
+          onPress={() => system.callPhoneNumber(phoneNumber)}
+        />
+      ) : null}
       {sleepoverStart && sleepoverEnd && (
         <ListRow
           icon="moon-outline"

@@ -6,8 +6,9 @@ import { useAppForm } from '@/lib/hooks/use-app-form';
 import { useToday } from '@/lib/hooks/use-now';
 import { validateShiftForm, type ShiftFormValues } from '../../shift-form-values';
 import type { EditTarget } from '../../use-save-notices';
-import { RepeatFields, RepeatSwitch } from './RepeatFields';
+import { RepeatFields } from './RepeatFields';
 import { SaveNotices, SaveSummary } from './SaveNotices';
+import { ScheduleSwitches } from './ScheduleSwitches';
 import { TasksField } from './TasksField';
 import { TimingFields } from './TimingFields';
 
@@ -80,7 +81,7 @@ export function ShiftForm({
       )}
       {!series && <DateField control={control} name="startDate" label="Date" />}
       <TimingFields control={control} />
-      {!shift && <RepeatSwitch form={form} />}
+      <ScheduleSwitches form={form} canRepeat={!shift} />
       <RepeatFields form={form} />
       <SaveNotices control={control} target={target} />
       <TasksField control={control} />

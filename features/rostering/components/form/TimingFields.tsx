@@ -2,7 +2,7 @@ import { calculateDurationMinutes } from '@domain/period';
 import { crossesDaylightSavingChange, toLocalDate } from '@domain/time-zone';
 import type { ReactElement } from 'react';
 import type { Control } from 'react-hook-form';
-import { SwitchField, TimeField } from '@/components/forms';
+import { TimeField } from '@/components/forms';
 import { AppText, Column, Icon, Row } from '@/components/ui';
 import { formatDay, formatMinutes } from '@/lib/format/dates';
 import { useTimeZone } from '@/lib/hooks/use-app';
@@ -41,29 +41,12 @@ function ShiftDuration({ values }: { values: ScheduleValues }): ReactElement | n
 export function TimingFields({ control }: { control: Control<ShiftFormValues> }): ReactElement {
   const values = useScheduleValues(control);
   return (
-    <>
-      <Column gap="sm">
-        <Row gap="md" align="flex-start">
-          <TimeField control={control} name="startTime" label="Start" fill />
-          <TimeField control={control} name="endTime" label="End" fill />
-        </Row>
-        <ShiftDuration values={values} />
-      </Column>
-      {!values.isRepeating && (
-        <SwitchField control={control} name="isOver24Hours" label="Longer than 24 hours" />
-      )}
-      <SwitchField
-        control={control}
-        name="hasSleepover"
-        label="Sleepover"
-        hint={values.hasSleepover ? "Time asleep isn't counted as hours worked" : undefined}
-      />
-      {values.hasSleepover && (
-        <Row gap="md" align="flex-start">
-          <TimeField control={control} name="sleepoverStartTime" label="Asleep from" fill />
-          <TimeField control={control} name="sleepoverEndTime" label="Asleep until" fill />
-        </Row>
-      )}
-    </>
+    <Column gap="sm">
+      <Row gap="md" align="flex-start">
+        <TimeField control={control} name="startTime" label="Start" fill />
+        <TimeField control={control} name="endTime" label="End" fill />
+      </Row>
+      <ShiftDuration values={values} />
+    </Column>
   );
 }

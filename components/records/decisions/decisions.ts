@@ -7,7 +7,7 @@ import {
   type LeaveApplication,
   type Shift,
   type ShiftRequest,
-  type TimesheetDetail,
+  type Timesheet,
 } from '@/api/generated';
 import { formatIncidentTitle } from '@/lib/format/incidents';
 import { getFirstName } from '@/lib/format/names';
@@ -39,10 +39,6 @@ type Outcome = 'approved' | 'rejected';
 
 const UNTRACKED = { track: false };
 
-export function describeClientAccess({ workerName, shift }: ShiftRequest): string {
-  return `Approving gives ${getFirstName(workerName)} access to the profile of ${shift.clientName ?? 'this client'}`;
-}
-
 export function createRequestDecision(
   request: ShiftRequest,
   decision: Outcome,
@@ -51,8 +47,8 @@ export function createRequestDecision(
   const firstName = getFirstName(request.workerName);
   const approvalEffects = [
     `${firstName} gets the shift and an alert.`,
-    request.otherRequests.length > 0 && 'Everyone else who asked is told that it has gone.',
-    request.check?.createsAssignment && describeClientAccess(request),
+    request.otherRequests.length > 0 && "Everyone else who asked is told it's filled.",
+    request.check?.createsAssignment && `${firstName} can then see the client's profile.`,
   ];
   const text =
     decision === 'approved'
@@ -84,14 +80,15 @@ export function createRequestDecision(
 }
 
 export function createTimesheetDecision(
-  timesheet: TimesheetDetail,
+  timesheet: Timesheet & { workerName: string },
   decision: Outcome,
   timeZone: string,
 ): Decision {
   const firstName = getFirstName(timesheet.workerName);
   const hours = formatCount(timesheet.hours, 'hour');
-  // The status on the card, so that the server refuses a decision made on an outdated one.
+  // The state on screen, so that the server refuses a decision made on outdated hours.
   const expectedStatus = timesheet.status === 'approved' ? 'approved' : 'submitted';
+  const expectedSubmittedAt = timesheet.submittedAt;
   const payrollEffect =
     expectedStatus === 'approved' ? ' It is left out of payroll until it is approved again.' : '';
   const text =
@@ -116,7 +113,10 @@ export function createTimesheetDecision(
     send: (dispatch, { comment }) =>
       dispatch(
         api.endpoints.reviewTimesheet.initiate(
-          { id: timesheet.id, timesheetReviewInput: { decision, comment, expectedStatus } },
+          {
+            id: timesheet.id,
+            timesheetReviewInput: { decision, comment, expectedStatus, expectedSubmittedAt },
+          },
           UNTRACKED,
         ),
       ).unwrap(),

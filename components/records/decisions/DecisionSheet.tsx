@@ -1,6 +1,6 @@
 import { formatTimeRange } from '@domain/time-format';
 import { useState, type ReactElement } from 'react';
-import type { RequestFailure } from '@/api/http/request-failure';
+import { toRequestFailure } from '@/api/http/request-failure';
 import { ConfirmSheet } from '@/components/forms';
 import { CheckRow, RowGroup } from '@/components/ui';
 import { getShiftTitle } from '@/lib/format/shifts';
@@ -24,8 +24,8 @@ export function DecisionSheet({ decision, onClose }: DecisionSheetProps): ReactE
       await decision.send(dispatch, { comment, selectedShiftIds });
       showToast(decision.successMessage);
     } catch (error) {
-      const failure = error as RequestFailure;
-      // A 409 outdates `decision`, so the sheet gives way to the refreshed list.
+      const failure = toRequestFailure(error);
+      // A 409 outdates `decision`, so the sheet closes and the screen refetches.
       if (failure.status === 409) {
         showToast(failure.message, 'error');
         onClose();
