@@ -234,10 +234,9 @@ CREATE TABLE `leave_applications` (
 	CONSTRAINT "leave_dates" CHECK("leave_applications"."end_date" >= "leave_applications"."start_date")
 );
 --> statement-breakpoint
-CREATE INDEX `leave_queue` ON `leave_applications` (`org_id`,`status`,`end_date`,`id`);--> statement-breakpoint
+CREATE INDEX `leave_queue` ON `leave_applications` (`org_id`,`status`,`end_date`,`id`,`start_date`);--> statement-breakpoint
 CREATE INDEX `leave_worker` ON `leave_applications` (`worker_id`,`end_date`,`id`);--> statement-breakpoint
 CREATE INDEX `leave_organization` ON `leave_applications` (`org_id`,`end_date`,`id`);--> statement-breakpoint
-CREATE INDEX `leave_absences` ON `leave_applications` (`org_id`,`end_date`,`start_date`) WHERE status in ('pending', 'approved');--> statement-breakpoint
 CREATE INDEX `leave_decisions` ON `leave_applications` (`org_id`,`reviewed_at`,`id`) WHERE reviewed_at is not null;--> statement-breakpoint
 CREATE TABLE `notes` (
 	`id` text PRIMARY KEY NOT NULL,
