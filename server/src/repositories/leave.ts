@@ -119,7 +119,6 @@ const getAbsenceQuery = definePreparedQuery((database, hasWorker: boolean) =>
       .where(
         and(
           matchOwner(sql.placeholder('orgId'), hasWorker ? sql.placeholder('workerId') : undefined),
-          // The literal values let SQLite use the partial index leave_absences.
           sql`${leaveApplications.status} in ('pending', 'approved')`,
           gte(leaveApplications.endDate, sql.placeholder('startDate')),
           lte(leaveApplications.startDate, sql.placeholder('endDate')),

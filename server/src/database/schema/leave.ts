@@ -31,12 +31,10 @@ export const leaveApplications = sqliteTable(
     createdAt: text().notNull(),
   },
   (table) => [
-    index('leave_queue').on(table.orgId, table.status, table.endDate, table.id),
+    // With startDate in the index, a search for overlapping leave reads only the rows that match.
+    index('leave_queue').on(table.orgId, table.status, table.endDate, table.id, table.startDate),
     index('leave_worker').on(table.workerId, table.endDate, table.id),
     index('leave_organization').on(table.orgId, table.endDate, table.id),
-    index('leave_absences')
-      .on(table.orgId, table.endDate, table.startDate)
-      .where(sql`status in ('pending', 'approved')`),
     index('leave_decisions')
       .on(table.orgId, table.reviewedAt, table.id)
       .where(sql`reviewed_at is not null`),
