@@ -121,16 +121,16 @@ describe('POST /photos', () => {
   });
 
   it.each([
-    ['an interlaced PNG', () => createImage(3000, 2700).png({ progressive: true })],
-    ['a progressive JPEG', () => createImage(3000, 2700).jpeg({ progressive: true })],
-    ['a 16-bit PNG', () => createImage(3000, 2700).toColourspace('rgb16').png()],
-  ])('names the lower limit for %s of 8.1 megapixels', async (_label, createLargeImage) => {
+    ['an interlaced PNG', () => createImage(2050, 2000).png({ progressive: true })],
+    ['a progressive JPEG', () => createImage(2050, 2000).jpeg({ progressive: true })],
+    ['a 16-bit PNG', () => createImage(2050, 2000).toColourspace('rgb16').png()],
+  ])('names the lower limit for %s of 4.1 megapixels', async (_label, createLargeImage) => {
     const { upload } = await setUpPhotos();
 
     const response = await upload(await createLargeImage().toBuffer()).expect(413);
 
     expect(response.body.message).toBe(
-      'That photo is too large. The limit is 8 megapixels for an interlaced, progressive or 16-bit image. Save it as a standard JPEG.',
+      'That photo is too large. The limit is 4 megapixels for an interlaced, progressive or 16-bit image. Save it as a standard JPEG.',
     );
   });
 

@@ -10,7 +10,7 @@ export const MAX_PHOTOS_PER_RECORD = 5;
 export const MAX_PHOTO_BYTES = 10 * 1024 * 1024;
 export const MAX_PHOTO_PIXELS = 50_000_000;
 /** For an interlaced or 16-bit image, whose decoding takes several times the memory. */
-export const MAX_INTERLACED_PHOTO_PIXELS = 8_000_000;
+export const MAX_INTERLACED_PHOTO_PIXELS = 4_000_000;
 export const MAX_PHOTO_EDGE_PX = 10_000;
 
 export const MAX_SHIFT_HOURS = 48;
