@@ -111,7 +111,7 @@ export function PositionPanel({
     );
   }
 
-  const area = `the ${formatDistance(clockRadiusM)} area`;
+  const area = `the ${formatDistance(clockRadiusM).replace(' ', '\u00A0')} area`;
   return (
     <Panel>
       <Row gap="lg">
