@@ -1,10 +1,11 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { ROUTES } from '@/constants/routes';
 import { FAKE_POSITIONS } from '@/dev/fakes/fake-location';
-import { createProvider } from '../support/provider';
+import { CLIENT_COORDINATES, createProvider } from '../support/provider';
 import {
   createPhone,
   launchApp,
+  launchAppAt,
   openRoute,
   press,
   relaunchApp,
@@ -12,6 +13,12 @@ import {
   setTime,
   typeText,
 } from '../support/render-app';
+
+const POSITION_AT_CLIENT = {
+  status: 'found',
+  ...CLIENT_COORDINATES,
+  isMockLocation: false,
+} as const;
 
 it('acceptance check 4: a clock-in 50 m from the client asks no reason and starts the shift', async () => {
   const { worker, createShift } = await createProvider(server);
@@ -73,6 +80,42 @@ it('says when clock-in opens', async () => {
   expect(await screen.findByRole('button', { name: 'Clock-in opens at 8:45 am' })).toBeDisabled();
 });
 
+it('offers no clock event on a shift that ended without a clock-in', async () => {
+  await setTime('2027-01-11T13:01+11:00');
+  const { worker, createShift } = await createProvider(server);
+  const shift = await createShift();
+
+  await launchAppAt(worker, ROUTES.shift(shift.id));
+
+  await screen.findByText('No clock-in recorded');
+  expect(screen.queryByRole('button', { name: /^Clock (in|out)$/ })).toBeNull();
+});
+
+it('asks for a reason when the accuracy is worse than 100 m', async () => {
+  const { worker, createShift } = await createProvider(server);
+  await createShift();
+  const phone = createPhone();
+  phone.location.setPosition({ ...POSITION_AT_CLIENT, accuracyM: 101 });
+  await launchApp(worker, phone);
+
+  await press('Clock in');
+
+  expect(await screen.findByLabelText('Why are you clocking in from here?')).toBeOnTheScreen();
+});
+
+it('makes no distance check for a client without coordinates', async () => {
+  const { worker, createClient, createShift } = await createProvider(server);
+  await createShift({ clientId: (await createClient({ lat: null, lng: null })).id });
+  const phone = createPhone();
+  phone.location.setPosition(FAKE_POSITIONS.far);
+  await launchApp(worker, phone);
+
+  await press('Clock in');
+
+  await screen.findByText('Your location is ready to be recorded.');
+  expect(screen.getByRole('button', { name: 'Confirm clock in' })).toBeEnabled();
+});
+
 it('keeps an offline clock-in on screen after the app is killed', async () => {
   const { worker, createShift } = await createProvider(server);
   await createShift();
@@ -107,7 +150,7 @@ it('acceptance check 6: an offline note and clock-out wait to sync, then reach t
   await screen.findByText('Waiting to sync');
   await press('Clock out');
   await press('Confirm clock out');
-  await screen.findByText(/^Clocked out at/);
+  await screen.findByText('Submit report');
   await openRoute(ROUTES.shift(shift.id));
   expect(await screen.findAllByText('Waiting to sync')).toHaveLength(2);
   await act(async () => phone.network.setOnline(true));

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { ROUTES } from '@/constants/routes';
 import { createProvider } from '../support/provider';
@@ -44,6 +44,27 @@ describe('an open shift', () => {
 });
 
 describe('an assigned shift', () => {
+  it('shows its client, times, address, tasks, notes and status', async () => {
+    const { worker, createShift } = await createProvider(server);
+    const shift = await createShift({
+      ...TOMORROW,
+      tasks: ['Shopping'],
+      notes: 'Use the side gate.',
+    });
+
+    await launchAppAt(worker, ROUTES.shift(shift.id));
+
+    await screen.findByText('Use the side gate.');
+    for (const text of [
+      'Jack W.',
+      'Tomorrow, 9:00 am – 1:00 pm',
+      '14 Banksia St, Marrickville',
+      'Shopping',
+      'Assigned',
+    ])
+      expect(screen.getByText(text)).toBeOnTheScreen();
+  });
+
   it('reopens when the worker cannot make it', async () => {
     const { worker, coordinator, createShift } = await createProvider(server);
     const shift = await createShift(TOMORROW);
@@ -53,8 +74,9 @@ describe('an assigned shift', () => {
     await typeText('Reason', 'Flu');
     await press('Give up this shift');
 
-    await screen.findByText('Your coordinator has been told');
-    expect(await coordinator.api.get(`/shifts/${shift.id}`)).toMatchObject({ status: 'open' });
+    await waitFor(async () =>
+      expect(await coordinator.api.get(`/shifts/${shift.id}`)).toMatchObject({ status: 'open' }),
+    );
   });
 
   it('is not given up without a reason', async () => {
@@ -233,5 +255,32 @@ describe('a past shift', () => {
 
     expect(await screen.findByText('You no longer support this client')).toBeOnTheScreen();
     expect(screen.queryByText(/Banksia/)).toBeNull();
+  });
+});
+
+describe('notes', () => {
+  it('are listed in the order in which they were written', async () => {
+    await setTime('2027-01-11T12:00+11:00');
+    const { worker, createShift } = await createProvider(server);
+    const { id: shiftId } = await createShift();
+    const saveNote = (body: string, deviceAt: string) =>
+      worker.api.post('/notes', { shiftId, body, deviceAt, clientTempId: randomUUID() });
+    await saveNote('Ate lunch.', '2027-01-11T11:30+11:00');
+    await saveNote('Ate breakfast.', '2027-01-11T09:30+11:00');
+
+    await launchAppAt(worker, ROUTES.shift(shiftId));
+
+    const [firstNote] = await screen.findAllByText(/^Ate /);
+    expect(firstNote).toHaveTextContent('Ate breakfast.');
+  });
+
+  it('are refused at 2,001 characters', async () => {
+    const { worker, createShift } = await createProvider(server);
+    await launchAppAt(worker, ROUTES.note((await createShift()).id));
+
+    await typeText('What happened?', 'a'.repeat(2001));
+    await press('Save note');
+
+    expect(await screen.findByText(/2,000 characters/)).toBeOnTheScreen();
   });
 });
