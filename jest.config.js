@@ -15,10 +15,9 @@ const ES_MODULE_PACKAGES = [
   'uuid',
 ];
 
-module.exports = {
-  preset: 'jest-expo',
-  testMatch: ['**/*.test.ts?(x)'],
-  testPathIgnorePatterns: ['/node_modules/', '<rootDir>/server/'],
+const PLATFORM_TEST_FILE = '<rootDir>/tests/platforms/routes.test.tsx';
+
+const SHARED_OPTIONS = {
   modulePathIgnorePatterns: ['<rootDir>/server/node_modules', '<rootDir>/dist'],
   setupFilesAfterEnv: ['<rootDir>/tests/support/jest-setup.ts'],
   moduleNameMapper: {
@@ -31,5 +30,22 @@ module.exports = {
     `/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`,
     '/node_modules/react-native-reanimated/plugin/',
   ],
+};
+
+module.exports = {
   testTimeout: 120_000,
+  projects: [
+    {
+      ...SHARED_OPTIONS,
+      displayName: 'app',
+      preset: 'jest-expo',
+      testMatch: ['**/*.test.ts?(x)'],
+      testPathIgnorePatterns: ['/node_modules/', '<rootDir>/server/', PLATFORM_TEST_FILE],
+    },
+    ...['ios', 'android'].map((platform) => ({
+      ...SHARED_OPTIONS,
+      preset: `jest-expo/${platform}`,
+      testMatch: [PLATFORM_TEST_FILE],
+    })),
+  ],
 };
