@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { shiftSeries } from '../src/database/schema/shift-series.ts';
 import { timesheets } from '../src/database/schema/timesheets.ts';
-import { buildClockBody, createProvider } from './support/factories.ts';
+import { buildClockBody } from './support/factories.ts';
 import { buildTimes, setUpStaffing } from './support/staffing.ts';
 
 const TUESDAY = buildTimes(12, '09:00', '13:00');
