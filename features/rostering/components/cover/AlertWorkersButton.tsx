@@ -35,7 +35,7 @@ export function AlertWorkersButton({
       {isConfirming && (
         <ConfirmSheet
           title={`Alert ${formatCount(availableCount, 'worker')}?`}
-          message="The alert gives the time and suburb only, and asks them to request the shift. You choose who gets it."
+          message="The alert gives the time and suburb only, and asks them to request the shift. You then choose who gets the shift."
           confirmLabel="Send alert"
           onConfirm={sendAlert}
           onClose={() => setIsConfirming(false)}
