@@ -26,10 +26,18 @@ function getMorningTimes(date: string) {
   return { start: `${date}T09:00+11:00`, end: `${date}T13:00+11:00` };
 }
 
-function waitForStoredShift({ keyValueStorage }: FakeDeviceServices, shiftId: string) {
-  return waitFor(async () =>
-    expect(JSON.stringify(await openStoredReadCache(keyValueStorage).load())).toContain(shiftId),
-  );
+/** Names the endpoint, because the Dashboard's response holds the same shift and is stored earlier. */
+function waitForStoredShift(
+  { keyValueStorage }: FakeDeviceServices,
+  endpointName: 'listShifts' | 'getShift',
+  shiftId: string,
+) {
+  return waitFor(async () => {
+    const readCache = await openStoredReadCache(keyValueStorage).load();
+    const entries = Object.entries(readCache.status === 'loaded' ? readCache.state.entries : {});
+    const endpointEntries = entries.filter(([key]) => key.startsWith(`${endpointName}(`));
+    expect(JSON.stringify(endpointEntries)).toContain(shiftId);
+  });
 }
 
 /** Scrolls the list that holds `text` to `offset` points. */
@@ -167,7 +175,7 @@ describe('offline', () => {
     const phone = await launchAppAt(worker, ROUTES.roster);
     await press('Go to next shift');
     await screen.findByText('4 h this week');
-    await waitForStoredShift(phone, shift.id);
+    await waitForStoredShift(phone, 'listShifts', shift.id);
     phone.network.setOnline(false);
 
     await relaunchApp(phone);
@@ -181,7 +189,7 @@ describe('offline', () => {
     const { worker, createShift } = await createProvider(server);
     const shift = await createShift(getMorningTimes('2027-01-22'));
     const phone = await launchApp(worker);
-    await waitForStoredShift(phone, shift.id);
+    await waitForStoredShift(phone, 'getShift', shift.id);
     phone.network.setOnline(false);
 
     await openRoute(ROUTES.roster);
@@ -204,7 +212,7 @@ describe('offline', () => {
     const { worker, createShift } = await createProvider(server);
     const shift = await createShift();
     const phone = await launchApp(worker);
-    await waitForStoredShift(phone, shift.id);
+    await waitForStoredShift(phone, 'getShift', shift.id);
     phone.network.setOnline(false);
     await press('Clock in');
     await press('Confirm clock in');
