@@ -57,6 +57,8 @@ export function ScreenHeader({ title, headerAccessory }: ScreenHeaderProps): Rea
           role="heading"
           variant="headline"
           numberOfLines={1}
+          adjustsFontSizeToFit
+          minimumFontScale={0.75}
           maxFontSizeMultiplier={1.4}
           style={styles.title}
         >

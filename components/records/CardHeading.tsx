@@ -18,7 +18,7 @@ export function CardHeading({ title, subtitle, icon, tone }: CardHeadingProps): 
         <AppText variant="bodyStrong" numberOfLines={2}>
           {title}
         </AppText>
-        <AppText variant="caption" tone="muted">
+        <AppText variant="caption" tone="muted" numberOfLines={2}>
           {subtitle}
         </AppText>
       </Column>

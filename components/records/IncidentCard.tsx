@@ -1,5 +1,6 @@
 import type { IncidentCategory } from '@domain/incident';
 import { INCIDENT_SEVERITY_LABELS, INCIDENT_STATUS_LABELS } from '@domain/incident-labels';
+import type { Instant } from '@domain/instant';
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import type { Incident } from '@/api/generated';
@@ -41,9 +42,12 @@ export function getIncidentIcon({ category }: Incident): IconName {
   return CATEGORY_ICONS[category];
 }
 
-/** The severity, then the sync state or the review status. */
-export function listIncidentBadges({ severity, status, syncStatus }: ShownIncident): BadgeProps[] {
-  return [
+/** The severity, the sync state or review status, and any countdown to a Commission notification. */
+export function listIncidentBadges(
+  { severity, status, syncStatus, reportable }: ShownIncident,
+  now: Instant,
+): BadgeProps[] {
+  const badges: BadgeProps[] = [
     {
       label: `${INCIDENT_SEVERITY_LABELS[severity]} severity`,
       tone: INCIDENT_SEVERITY_TONES[severity],
@@ -52,6 +56,11 @@ export function listIncidentBadges({ severity, status, syncStatus }: ShownIncide
       ? SYNC_BADGES[syncStatus]
       : { label: INCIDENT_STATUS_LABELS[status], tone: STATUS_TONES[status] },
   ];
+  if (reportable?.nextNotificationDueAt) {
+    const { label, tone } = getCountdownBadge(reportable.nextNotificationDueAt, now);
+    badges.push({ label: `NDIS notification ${label.toLowerCase()}`, tone, icon: 'alarm-outline' });
+  }
+  return badges;
 }
 
 /** A list row for either role, which opens the incident. */
@@ -65,13 +74,7 @@ export const IncidentCard = memo(function IncidentCard({
   const time = formatDayAndTime(incident.occurredAt, useTimeZone(), useToday());
   const title = formatIncidentTitle(incident);
   const subtitle = isOwn ? time : `${time} · ${incident.reporterName}`;
-
-  const badges = listIncidentBadges(incident);
-  const dueAt = incident.reportable?.nextNotificationDueAt;
-  if (dueAt) {
-    const { label, tone } = getCountdownBadge(dueAt, now);
-    badges.push({ label: `NDIS notification ${label.toLowerCase()}`, tone, icon: 'alarm-outline' });
-  }
+  const badges = listIncidentBadges(incident, now);
 
   return (
     <PressablePanel

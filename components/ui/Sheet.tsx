@@ -146,7 +146,7 @@ export function Sheet({
             <Column
               ref={headingRef}
               accessible={Platform.OS === 'android'}
-              gap="none"
+              gap="xs"
               fill
               style={styles.heading}
             >

@@ -220,8 +220,8 @@ describe('a coordinator', () => {
     const coordinator = await openIncident();
 
     await press('Start review');
-    await typeText('First steps', 'Calling the family.');
-    await press('Start review');
+    await typeText('Comment', 'Calling the family.');
+    await press('Start the review');
 
     await waitForIncidents(coordinator, [
       { status: 'under_review', entries: [{ comment: 'Calling the family.' }] },
@@ -267,6 +267,14 @@ describe('a coordinator', () => {
 
     expect(await screen.findByText('Due: Tomorrow, 8:50 am')).toBeOnTheScreen();
     expect(screen.getByText('Due: Mon 18 Jan, 8:50 am')).toBeOnTheScreen();
+  });
+
+  it('sees a countdown to the first due time in the heading', async () => {
+    await openIncident();
+
+    await markReportable('Serious injury');
+
+    expect(await screen.findByText(/^NDIS notification due in 2\d h/)).toBeOnTheScreen();
   });
 
   it('must say whether a restrictive practice caused harm', async () => {

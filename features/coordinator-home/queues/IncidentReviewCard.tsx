@@ -7,7 +7,7 @@ import { PhotoStrip } from '@/components/records/PhotoStrip';
 import { AppText, Badge, Button, Panel, Row } from '@/components/ui';
 import { ROUTES } from '@/constants/routes';
 import { formatDayAndTime } from '@/lib/format/dates';
-import { formatIncidentTitle, getCountdownBadge } from '@/lib/format/incidents';
+import { formatIncidentTitle } from '@/lib/format/incidents';
 import { useTimeZone } from '@/lib/hooks/use-app';
 import { useNow, useToday } from '@/lib/hooks/use-now';
 import { CardHeader, CardNote } from './CardParts';
@@ -16,8 +16,6 @@ import { useQueueActions } from './QueueActionsProvider';
 export function IncidentReviewCard({ incident }: { incident: Incident }): ReactElement {
   const now = useNow();
   const { openDecisionSheet } = useQueueActions();
-  const dueAt = incident.reportable?.nextNotificationDueAt;
-  const countdown = dueAt && getCountdownBadge(dueAt, now);
   const openIncident = (): void => router.push(ROUTES.incident(incident.id));
   return (
     <Panel role="group" aria-label={`Incident from ${incident.reporterName}`}>
@@ -28,16 +26,9 @@ export function IncidentReviewCard({ incident }: { incident: Incident }): ReactE
         onPress={openIncident}
       />
       <Row wrap gap="xs">
-        {listIncidentBadges(incident).map((badge) => (
+        {listIncidentBadges(incident, now).map((badge) => (
           <Badge key={badge.label} {...badge} />
         ))}
-        {countdown && (
-          <Badge
-            icon="alarm-outline"
-            tone={countdown.tone}
-            label={`NDIS notification ${countdown.label.toLowerCase()}`}
-          />
-        )}
       </Row>
       <AppText tone="secondary" numberOfLines={6}>
         {incident.description}

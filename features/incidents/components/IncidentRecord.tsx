@@ -17,10 +17,11 @@ import { ROUTES } from '@/constants/routes';
 import { formatDayAndTime } from '@/lib/format/dates';
 import { formatIncidentTitle, INCIDENT_SEVERITY_TONES } from '@/lib/format/incidents';
 import { useCurrentUser, useTimeZone } from '@/lib/hooks/use-app';
-import { useToday } from '@/lib/hooks/use-now';
+import { useNow, useToday } from '@/lib/hooks/use-now';
 import type { IncidentView } from '../incident-overlay';
 
 export function IncidentHeading({ incident }: { incident: IncidentView }): ReactElement {
+  const now = useNow();
   const time = formatDayAndTime(incident.occurredAt, useTimeZone(), useToday());
   return (
     <Column>
@@ -39,7 +40,7 @@ export function IncidentHeading({ incident }: { incident: IncidentView }): React
         </Column>
       </Row>
       <Row wrap>
-        {listIncidentBadges(incident).map((badge) => (
+        {listIncidentBadges(incident, now).map((badge) => (
           <Badge key={badge.label} {...badge} />
         ))}
       </Row>

@@ -1,53 +1,34 @@
 import { useState, type ReactElement } from 'react';
 import { useReviewIncidentMutation, type Incident } from '@/api/generated';
 import { ConfirmSheet } from '@/components/forms';
+import { createIncidentReviewStart } from '@/components/records/decisions/decisions';
+import { DecisionSheet } from '@/components/records/decisions/DecisionSheet';
 import { AppText, Button, Row } from '@/components/ui';
 import { useToast } from '@/lib/hooks/use-toast';
 
-const DECISIONS = {
-  under_review: {
-    title: 'Start review',
-    message: 'The reporter will see that it is under review. Only coordinators see your comment.',
-    label: 'First steps',
-    placeholder: 'Who you will speak to and what you will check',
-    toast: 'Review started',
-  },
-  closed: {
-    title: 'Close incident',
-    message:
-      'It moves to Closed. You can still add follow-ups. Only coordinators see your comment.',
-    label: 'Outcome',
-    placeholder: 'What you found and what will change',
-    toast: 'Incident closed',
-  },
-};
-
-type Decision = keyof typeof DECISIONS;
-
-interface DecisionSheetProps {
+interface CloseSheetProps {
   incidentId: string;
-  status: Decision;
   onClose(): void;
 }
 
-function DecisionSheet({ incidentId, status, onClose }: DecisionSheetProps): ReactElement {
+function CloseSheet({ incidentId, onClose }: CloseSheetProps): ReactElement {
   const [reviewIncident] = useReviewIncidentMutation();
   const showToast = useToast();
-  const { title, message, label, placeholder, toast } = DECISIONS[status];
   return (
     <ConfirmSheet
-      title={title}
-      message={message}
-      confirmLabel={title}
+      title="Close this incident?"
+      message="It moves to Closed. You can still add follow-ups. Only coordinators see your comment."
+      confirmLabel="Close incident"
       comment={{
-        label,
-        placeholder,
-        blankMessage: 'Add a comment.',
-        draftKey: `incident-review:${incidentId}:${status}`,
+        label: 'Outcome',
+        placeholder: 'What you found and what will change',
+        blankMessage: 'Describe the outcome.',
+        draftKey: `incident-close:${incidentId}`,
       }}
       onConfirm={async (comment) => {
-        await reviewIncident({ id: incidentId, incidentReviewInput: { status, comment } }).unwrap();
-        showToast(toast);
+        const incidentReviewInput = { status: 'closed', comment } as const;
+        await reviewIncident({ id: incidentId, incidentReviewInput }).unwrap();
+        showToast('Incident closed');
       }}
       onClose={onClose}
     />
@@ -56,7 +37,7 @@ function DecisionSheet({ incidentId, status, onClose }: DecisionSheetProps): Rea
 
 /** A coordinator's footer on an incident that is not closed. */
 export function ReviewActions({ incident }: { incident: Incident }): ReactElement {
-  const [decision, setDecision] = useState<Decision | null>(null);
+  const [openSheet, setOpenSheet] = useState<'review' | 'close' | null>(null);
   const isSubmitted = incident.status === 'submitted';
   const isNotificationOutstanding = Boolean(incident.reportable?.nextNotificationDueAt);
   return (
@@ -72,18 +53,18 @@ export function ReviewActions({ incident }: { incident: Incident }): ReactElemen
           variant={isSubmitted ? 'secondary' : 'primary'}
           label="Close incident"
           disabled={isNotificationOutstanding}
-          onPress={() => setDecision('closed')}
+          onPress={() => setOpenSheet('close')}
         />
-        {isSubmitted && (
-          <Button fill label="Start review" onPress={() => setDecision('under_review')} />
-        )}
+        {isSubmitted && <Button fill label="Start review" onPress={() => setOpenSheet('review')} />}
       </Row>
-      {decision && (
+      {openSheet === 'review' && (
         <DecisionSheet
-          incidentId={incident.id}
-          status={decision}
-          onClose={() => setDecision(null)}
+          decision={createIncidentReviewStart(incident)}
+          onClose={() => setOpenSheet(null)}
         />
+      )}
+      {openSheet === 'close' && (
+        <CloseSheet incidentId={incident.id} onClose={() => setOpenSheet(null)} />
       )}
     </>
   );

@@ -26,7 +26,6 @@ export function IncidentDetailScreen(): ReactElement {
   const canReview = isCoordinator && !queueItem;
   const failedItem = queueItem?.status === 'failed' ? queueItem : undefined;
   const hasFailedPhoto = incident.syncStatus === 'failed' && !failedItem;
-  const hasDeadline = Boolean(incident.reportable?.nextNotificationDueAt);
 
   let footer: ReactNode = null;
   if (failedItem) {
@@ -42,9 +41,8 @@ export function IncidentDetailScreen(): ReactElement {
       {failedItem && <FailedItemBanner item={failedItem} />}
       {hasFailedPhoto && <SyncProblemBanners />}
       <IncidentHeading incident={incident} />
-      {canReview && hasDeadline && <ReportableSection incident={incident} />}
       <IncidentRecord incident={incident} />
-      {canReview && !hasDeadline && <ReportableSection incident={incident} />}
+      {canReview && <ReportableSection incident={incident} />}
       {canReview && <ReviewHistory incident={incident} />}
     </Screen>
   );

@@ -29,11 +29,11 @@ function describeFigures({
   return [
     formatHoursAndKm(figures),
     previousHours !== null &&
-      `was ${formatHoursAndKm({ hours: previousHours, km: previousKm ?? 0 })}`,
-    alreadyExportedAt && 'already in an export',
+      `Exported before as ${formatHoursAndKm({ hours: previousHours, km: previousKm ?? 0 })}`,
+    alreadyExportedAt && 'Already in an export',
   ]
     .filter(Boolean)
-    .join(', ');
+    .join('\n');
 }
 
 function MarkSection({

@@ -24,7 +24,9 @@ export const WorkerPayRow = memo(function WorkerPayRow({
       <Row gap="md">
         <Avatar name={worker.workerName} />
         <Column gap="xs" fill>
-          <AppText variant="bodyStrong">{worker.workerName}</AppText>
+          <AppText variant="bodyStrong" numberOfLines={2}>
+            {worker.workerName}
+          </AppText>
           <Row wrap>
             <AppText variant="caption" tone="muted">
               {formatCount(worker.timesheetCount, 'timesheet')}

@@ -171,7 +171,7 @@ export const COORDINATOR_SCREENS: ScreenDefinition[] = [
     steps: [
       chooseImportFile([
         'Name,Email',
-        'Leila Haddad,leila@example.org',
+        'Zara Quinlan,zara.quinlan@example.org',
         'Mia Tran,mia@example.org',
       ]),
     ],

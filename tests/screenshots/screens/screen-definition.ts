@@ -40,3 +40,14 @@ export const ID_PLACEHOLDERS = {
 export function fillField(label: string, text: string): Step {
   return (page) => page.getByRole('textbox', { name: label, exact: true }).fill(text);
 }
+
+/** Previews `lines` as a CSV file, which saves nothing. */
+export function chooseImportFile(lines: string[]): Step {
+  return async (page) => {
+    const fileChooser = page.waitForEvent('filechooser');
+    await page.getByRole('button', { name: 'Choose a file' }).click();
+    const buffer = Buffer.from(lines.join('\n'));
+    await (await fileChooser).setFiles({ name: 'People.csv', mimeType: 'text/csv', buffer });
+    await page.getByRole('tablist', { name: 'Rows' }).waitFor();
+  };
+}
