@@ -3,7 +3,7 @@ export type ColorScheme = 'dark' | 'light';
 /** The meaning of a badge, banner or icon. */
 export type Tone = 'neutral' | 'accent' | 'success' | 'warning' | 'danger' | 'info';
 
-export interface ToneColors {
+interface ToneColors {
   text: string;
   fill: string;
   border: string;

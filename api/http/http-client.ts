@@ -18,7 +18,7 @@ export interface HttpRequest {
   body?: unknown;
 }
 
-export type HttpResult<Data = unknown> =
+type HttpResult<Data = unknown> =
   { data: Data; error?: undefined } | { data?: undefined; error: RequestFailure };
 
 export interface DownloadedFile {

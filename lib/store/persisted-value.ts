@@ -20,7 +20,7 @@ export interface PersistedFormat<State> {
 }
 
 /** `corrupt` means that the stored text was copied to a backup key and the value starts empty. */
-export type LoadResult<State> =
+type LoadResult<State> =
   { status: 'loaded'; state: State } | { status: 'missing' | 'corrupt' | 'unreadable' };
 
 export interface PersistedValue<State> {

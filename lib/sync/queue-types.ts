@@ -39,7 +39,7 @@ interface QueueMetadata {
 export type QueueItem = (RecordWrite | PhotoWrite) & QueueMetadata;
 export type QueueItemOfType<Type extends QueueItem['type']> = Extract<QueueItem, { type: Type }>;
 
-export interface SentItem {
+interface SentItem {
   item: QueueItem;
   /** The server's id of the record. */
   recordId?: string;

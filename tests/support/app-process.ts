@@ -68,8 +68,6 @@ export function createAppProcess(phone: FakeDeviceServices) {
   };
 }
 
-export type AppProcess = ReturnType<typeof createAppProcess>;
-
 /** Starts the runtime from what `phone` has stored. */
 export async function startAppProcess(phone: FakeDeviceServices) {
   const app = createAppProcess(phone);

@@ -41,7 +41,7 @@ export async function openPreview(
     'persist:preferences': serializePersistedState({ theme }),
     ...(session && {
       'persist:session': serializePersistedState({ user: session.user }),
-      'fake-keychain:token': session.token,
+      [FAKE_TOKEN_KEY]: session.token,
     }),
   };
   // Storage can be set only from a page of the preview's origin; this one does not run the app.

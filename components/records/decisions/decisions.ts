@@ -13,7 +13,7 @@ import { formatIncidentTitle } from '@/lib/format/incidents';
 import { getFirstName } from '@/lib/format/names';
 import type { AppDispatch } from '@/lib/store/store';
 
-export interface DecisionInput {
+interface DecisionInput {
   comment: string;
   selectedShiftIds: string[];
 }
