@@ -1,6 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import type { Page } from '@playwright/test';
 import type { Session } from '@/api/generated';
+import { FAKE_TOKEN_KEY } from '../../dev/fakes/fake-storage';
 import type { ServerConnection } from './dev-server';
 
 export const PREVIEW_PORT = 8090;
