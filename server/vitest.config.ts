@@ -6,6 +6,8 @@ export default defineConfig({
   test: {
     // A zone that no test organization uses, so that a dependency on the host's zone fails.
     env: { TZ: 'America/Los_Angeles' },
+    // Each test builds its own server and database, so files can share the loaded modules.
+    isolate: false,
     testTimeout: 60_000,
     hookTimeout: 120_000,
     projects: [
