@@ -9,6 +9,7 @@ import { createApp } from './app.ts';
 import { parseConfig } from './config.ts';
 import type { AppContext } from './context.ts';
 import { openDatabase } from './database/connection.ts';
+import { createHttpServer } from './http/server.ts';
 import { startJobs } from './jobs/scheduler.ts';
 import { resolvePendingPhotos } from './services/photos.ts';
 
@@ -29,7 +30,7 @@ async function runServer(): Promise<void> {
   await resolvePendingPhotos(context);
 
   const shutdownSignal = Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
-  const server = createApp(context).listen(config.port, config.host);
+  const server = createHttpServer(createApp(context)).listen(config.port, config.host);
   await once(server, 'listening');
   const stopJobs = startJobs(context);
   context.logger.info({ address: server.address() }, 'server listening');

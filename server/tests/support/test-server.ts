@@ -9,6 +9,7 @@ import { createLogger } from '../../src/adapters/logger.ts';
 import type { Email } from '../../src/adapters/mailer.ts';
 import { createDiskPhotoStorage } from '../../src/adapters/photo-storage.ts';
 import { createApp } from '../../src/app.ts';
+import { createHttpServer } from '../../src/http/server.ts';
 import { parseConfig } from '../../src/config.ts';
 import type { AppContext } from '../../src/context.ts';
 import { openDatabase } from '../../src/database/connection.ts';
@@ -42,7 +43,7 @@ export async function createTestServer({
     photoStorage: createDiskPhotoStorage(path.join(dataDirectory, 'photos')),
   };
 
-  const httpServer = createApp(context).listen(0, '127.0.0.1');
+  const httpServer = createHttpServer(createApp(context)).listen(0, '127.0.0.1');
   await once(httpServer, 'listening');
   const baseUrl = `http://127.0.0.1:${(httpServer.address() as AddressInfo).port}`;
   context.config.publicUrl = baseUrl;
