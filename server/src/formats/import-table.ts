@@ -1,7 +1,7 @@
 import { MAX_IMPORT_ROWS } from '../domain/limits.ts';
 import { isBlank, normalizeSearchText } from '../domain/text.ts';
 import { SizeLimitError, ValidationError } from '../errors.ts';
-import { readSpreadsheet, type Sheet, type SheetRow } from './spreadsheet.ts';
+import type { Sheet, SheetRow } from './spreadsheet.ts';
 
 /** A cell's value in the type of its field, or a user-facing message. */
 export type ParsedCell = { value: unknown } | { problem: string };
@@ -158,6 +158,8 @@ export async function readImportTable(
   content: Buffer,
   columns: ImportColumn[],
 ): Promise<ImportTable> {
+  // Imported on first use, because the character set tables stay resident.
+  const { readSpreadsheet } = await import('./spreadsheet.ts');
   const sheets = await readSpreadsheet(content, HEADER_SEARCH_ROW_COUNT + MAX_IMPORT_ROWS + 1);
   const candidate = requireHeader(sheets, columns);
   assertHeadingsUnique(candidate);

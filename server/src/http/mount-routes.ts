@@ -1,3 +1,4 @@
+import { constants } from 'node:zlib';
 import compression from 'compression';
 import type { Express, Request } from 'express';
 import type { z } from 'zod';
@@ -7,6 +8,9 @@ import { NotPermittedError, ValidationError } from '../errors.ts';
 import { authenticateSession } from '../services/sessions.ts';
 import { createBodyReader, getUploadedFile } from './request-body.ts';
 import type { Access, Route } from './route.ts';
+
+// A 128 KB window. Brotli's default of 4 MB holds over twice that in memory for each download.
+const COMPRESSION_OPTIONS = { brotli: { params: { [constants.BROTLI_PARAM_LGWIN]: 17 } } };
 
 function authorizeRequest(
   appContext: AppContext,
@@ -36,7 +40,7 @@ export function mountRoutes(app: Express, routes: Route[], appContext: AppContex
   for (const route of routes) {
     const readBody = createBodyReader(route);
     // Downloads are compressed as they stream; sendJson compresses the other responses.
-    const middleware = route.response.type === 'file' ? [compression()] : [];
+    const middleware = route.response.type === 'file' ? [compression(COMPRESSION_OPTIONS)] : [];
     app[route.method](route.path, ...middleware, async (request, response) => {
       // The caller is checked first, so that an anonymous request's body is never buffered.
       const context = authorizeRequest(appContext, request, route.access);

@@ -8,7 +8,6 @@ import type { FileContent } from '../files.ts';
 import { defineDateTimeColumns, formatYesNo, streamCsv, type CsvColumn } from '../formats/csv.ts';
 import { requireClient } from '../policies/records.ts';
 import { recordAuditEvent, type AuditEntry } from './audit.ts';
-import { streamClientRecord } from './client-record-pdf.ts';
 import { iterateDeliveredSupports, type DeliveredSupport } from './supports-delivered.ts';
 
 const MAX_FILE_NAME_WORDS = 4;
@@ -48,11 +47,13 @@ function defineSupportColumns(client: ClientRow, timeZone: string): CsvColumn<De
   ];
 }
 
-export function exportClientRecord(
+export async function exportClientRecord(
   context: RequestContext,
   clientId: string,
   period: ExportRange,
-): FileContent {
+): Promise<FileContent> {
+  // Imported on first use, because PDFKit stays resident and most processes write no PDF.
+  const { streamClientRecord } = await import('./client-record-pdf.ts');
   const client = startClientExport(context, 'client_record.exported', clientId, period);
   return {
     fileName: `${buildFileStem('record', client, period)}.pdf`,
