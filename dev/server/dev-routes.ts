@@ -3,13 +3,13 @@ import express, { Router } from 'express';
 import type { AppContext } from '../../server/src/context.ts';
 import { ApiError, ValidationError } from '../../server/src/errors.ts';
 import { createErrorHandler } from '../../server/src/http/error-handler.ts';
-import { jobs } from '../../server/src/jobs/index.ts';
 import { listAccountsByEmail } from '../../server/src/repositories/sessions.ts';
 import { emailSchema, instantSchema, timeZoneSchema } from '../../server/src/schemas/fields.ts';
 import { createOrganization } from '../../server/src/services/organization-setup.ts';
 import { createSession } from '../../server/src/services/sessions.ts';
 import type { AdjustableClock } from './adjustable-clock.ts';
 import { DEMO_LOGIN_EMAILS } from './demo/people.ts';
+import type { JobRunner } from './job-runner.ts';
 import type { SmtpReceiver } from './smtp-receiver.ts';
 
 type StringSchema = typeof emailSchema | typeof instantSchema;
@@ -24,6 +24,7 @@ function parseField(name: string, schema: StringSchema, value: unknown): string 
 export function createDevRouter(
   context: AppContext & { clock: AdjustableClock },
   smtpReceiver: SmtpReceiver,
+  jobRunner: JobRunner,
 ): Router {
   const { database, clock, logger } = context;
   const router = Router().use(express.json());
@@ -77,7 +78,7 @@ export function createDevRouter(
   });
 
   router.post('/jobs', async (_request, response) => {
-    for (const job of jobs) await job.run(context);
+    await jobRunner.runJobsNow();
     response.json({});
   });
 

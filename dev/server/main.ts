@@ -11,11 +11,11 @@ import { createDiskPhotoStorage } from '../../server/src/adapters/photo-storage.
 import { createApp } from '../../server/src/app.ts';
 import { parseConfig } from '../../server/src/config.ts';
 import { openDatabase } from '../../server/src/database/connection.ts';
-import { startJobs } from '../../server/src/jobs/scheduler.ts';
 import { createAdjustableClock } from './adjustable-clock.ts';
 import { allowAnyOrigin } from './allow-any-origin.ts';
 import { seedDatabase } from './demo/seed-database.ts';
 import { createDevRouter } from './dev-routes.ts';
+import { startJobRunner } from './job-runner.ts';
 import { startDemoOidcProvider } from './oidc-provider.ts';
 import { startSmtpReceiver } from './smtp-receiver.ts';
 
@@ -51,7 +51,8 @@ const context = {
 if (process.env.START_TIME) context.clock.setTime(process.env.START_TIME);
 if (process.env.DEMO_DATA !== 'off') await seedDatabase(context);
 
-const devRouter = createDevRouter(context, smtpReceiver);
+const jobRunner = startJobRunner(context);
+const devRouter = createDevRouter(context, smtpReceiver, jobRunner);
 const app = express().use(allowAnyOrigin).use('/dev', devRouter).use(createApp(context));
 const httpServer = createServer(app).listen(config.port, config.host);
 // A test process that is busy rendering can reuse a socket just as an idle timeout closes it.
@@ -60,13 +61,12 @@ await once(httpServer, 'listening');
 const { port } = httpServer.address() as AddressInfo;
 config.publicUrl = `http://127.0.0.1:${port}`;
 const stopOidcProvider = await startDemoOidcProvider(context, devRouter);
-const stopJobs = startJobs(context);
 console.log(`API listening on http://${config.host}:${port}`);
 
 await shutdownSignal;
 httpServer.close();
 httpServer.closeAllConnections();
 stopOidcProvider();
-await stopJobs();
+await jobRunner.stop();
 await smtpReceiver.stop();
 context.database.$client.close();
