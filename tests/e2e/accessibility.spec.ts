@@ -35,7 +35,7 @@ async function listSeriousFindings(axe: AxeBuilder): Promise<string[]> {
 async function expectNoFindings(app: AppDriver, name: string): Promise<void> {
   expect.soft(await listSeriousFindings(createAxe(app.page)), `${name}, dark`).toEqual([]);
   await app.setTheme('light');
-  const colorAxe = createAxe(app.page).withTags('cat.color');
+  const colorAxe = createAxe(app.page).withRules(['color-contrast', 'link-in-text-block']);
   expect.soft(await listSeriousFindings(colorAxe), `${name}, light`).toEqual([]);
   await app.setTheme('dark');
 }

@@ -116,8 +116,11 @@ describe('the roster, scrolled back three years', () => {
       },
       { timeout: 90_000 },
     );
-    await scrollToShift(0);
-    await screen.findByText(OLDEST_DAY);
+    // FlashList ignores scroll events for a moment after rows are added above.
+    await waitFor(async () => {
+      await scrollToShift(0);
+      expect(screen.queryAllByText(OLDEST_DAY).length).toBe(1);
+    });
     return app;
   }
 

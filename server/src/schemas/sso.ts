@@ -11,13 +11,9 @@ export const startSsoBodySchema = z
       .string()
       .regex(/^[\w-]{43}$/)
       .meta({ description: 'The SHA-256 of the code verifier, in unpadded base64url.' }),
-    redirectUri: z
-      .string()
-      .max(500)
-      .optional()
-      .meta({
-        description: '`alongside://sso` by default, or a URL on an origin in CORS_ORIGINS.',
-      }),
+    redirectUri: z.string().max(500).optional().meta({
+      description: '`alongside://sso` by default, or a URL on an origin in CORS_ORIGINS.',
+    }),
   })
   .meta({ id: 'SsoStartInput' });
 export type StartSsoBody = z.infer<typeof startSsoBodySchema>;
