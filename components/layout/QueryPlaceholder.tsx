@@ -27,7 +27,7 @@ export function QueryPlaceholder({
   return failure.kind === 'unreachable' ? (
     <EmptyState
       icon="cloud-offline-outline"
-      title="Not saved on this phone"
+      title="Not available offline"
       message="It will load as soon as you have a connection."
     />
   ) : (

@@ -54,7 +54,10 @@ export function Button({
   style,
   ...touchableProps
 }: ButtonProps): ReactElement {
-  const variantColors = getVariantColors(useColors(), variant);
+  const colors = useColors();
+  // A disabled main action's label says why, so it is greyed at full contrast instead of faded.
+  const isGreyed = touchableProps.disabled && variant === 'primary';
+  const variantColors = isGreyed ? colors.tones.neutral : getVariantColors(colors, variant);
   const isTextOnly = variant === 'text' || variant === 'dangerText';
   const surface = {
     backgroundColor: variantColors.fill,
@@ -68,6 +71,7 @@ export function Button({
         styles.button,
         styles[isTextOnly ? 'textOnly' : size],
         surface,
+        isGreyed && styles.opaque,
         fill && styles.fill,
         style,
       ]}

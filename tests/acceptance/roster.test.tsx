@@ -205,7 +205,7 @@ describe('offline', () => {
 
     await pickValue('11 – 17 January', '2027-06-01');
 
-    expect(await screen.findByText('Not saved on this phone')).toBeOnTheScreen();
+    expect(await screen.findByText('Not available offline')).toBeOnTheScreen();
   });
 
   it('shows an unsent clock-in as in progress', async () => {
