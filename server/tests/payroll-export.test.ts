@@ -114,6 +114,16 @@ describe('GET /exports/payroll', () => {
     expect([rows.length, new Set(rows.map((row) => row['Timesheet ID'])).size]).toEqual([101, 101]);
   });
 
+  it('records every timesheet of an export that spans several commits', async () => {
+    const { createMorningShift, approveShift, exportPayroll } = await setUpPayroll();
+    for (let index = 0; index < 101; index += 1) await approveShift(createMorningShift('11'));
+    await exportPayroll(SECOND_PERIOD);
+
+    const rows = await exportPayroll(SECOND_PERIOD);
+
+    expect(rows.filter((row) => row['Already exported date'])).toHaveLength(101);
+  });
+
   it('writes UTF-8 with a byte order mark and CRLF', async () => {
     const { coordinator, createClient, createMorningShift, approveShift } = await setUpPayroll();
     await approveShift(

@@ -1,8 +1,8 @@
 import { setImmediate } from 'node:timers/promises';
 import type { Cursor, PageRequest } from '../schemas/pagination.ts';
 
-/** Small enough that one batch occupies the event loop for a few milliseconds. */
-export const EXPORT_BATCH_SIZE = 100;
+/** Small enough that one batch occupies the event loop for about as long as one request. */
+export const EXPORT_BATCH_SIZE = 25;
 
 /** Yields each page of a keyset query, and lets other requests run between pages. */
 export async function* iterateBatches<Row extends { id: string }>(

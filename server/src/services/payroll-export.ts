@@ -23,6 +23,9 @@ import {
   type PayrollRow,
 } from './payroll-rows.ts';
 
+/** Several batches share a transaction, because each commit waits for an fsync. */
+const ROWS_PER_COMMIT = 100;
+
 function definePayrollColumns(timeZone: string): CsvColumn<PayrollRow>[] {
   return [
     { heading: 'Payroll ID', getValue: (row) => row.payrollId },
@@ -53,9 +56,19 @@ function definePayrollColumns(timeZone: string): CsvColumn<PayrollRow>[] {
   ];
 }
 
+function recordRows(
+  { database, organization }: RequestContext,
+  exportId: string,
+  rows: PayrollRow[],
+): void {
+  runInTransaction(database, () => {
+    for (const row of rows) insertExportedVersion(database, organization.id, exportId, row);
+  });
+}
+
 /**
- * Yields the export's rows and records each as it is sent. An aborted download closes this
- * generator before the export completes, so the next export lists those rows as new.
+ * Yields the export's rows and records all new ones before it completes. An aborted download closes
+ * this generator before the export completes, so the next export lists those rows as new.
  */
 async function* iterateRecordedRows(
   context: RequestContext,
@@ -65,15 +78,18 @@ async function* iterateRecordedRows(
   const { database, clock, organization } = context;
   const totals = createEmptyTotals();
   const exportedPeriods = listExportedPeriods(database, organization.id);
+  const unrecordedRows: PayrollRow[] = [];
   for await (const rows of iteratePayrollRows(context, period, exportedPeriods)) {
-    runInTransaction(database, () => {
-      for (const row of rows) {
-        if (!row.alreadyExportedAt) insertExportedVersion(database, organization.id, exportId, row);
-        addToTotals(totals, row);
-      }
-    });
+    for (const row of rows) {
+      if (!row.alreadyExportedAt) unrecordedRows.push(row);
+      addToTotals(totals, row);
+    }
+    if (unrecordedRows.length >= ROWS_PER_COMMIT) {
+      recordRows(context, exportId, unrecordedRows.splice(0));
+    }
     yield rows;
   }
+  recordRows(context, exportId, unrecordedRows);
   completePayrollExport(database, organization.id, exportId, {
     ...totals,
     completedAt: clock.now(),
