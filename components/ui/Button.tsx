@@ -132,6 +132,7 @@ const styles = StyleSheet.create({
   large: { minHeight: 52, paddingHorizontal: spacing.lg },
   small: { paddingHorizontal: spacing.lg },
   textOnly: { borderWidth: 0, gap: spacing.xs },
+  opaque: { opacity: 1 },
   largeLabel: { fontSize: 16 },
   fill: { flex: 1, paddingHorizontal: spacing.sm },
   iconButton: {

@@ -30,7 +30,7 @@ export function PeriodTotals({
             role="group"
             aria-label={`${label}: ${formatAmount(amount)}`}
           >
-            <AppText variant="display" tone="onAccent" isTabular>
+            <AppText variant="title" tone="onAccent" isTabular>
               {formatAmount(amount)}
             </AppText>
             <AppText variant="caption" tone="onAccent">
